@@ -1,0 +1,5 @@
+// renderApp is not exported here: importing it loads every screen and the navigator.
+export { advanceTime, flushEvents } from './clock';
+export { getCallArguments } from './getCallArguments';
+export { renderOverlay } from './renderOverlay';
+export { startApp, type StartedApp, type StartOptions } from './startApp';

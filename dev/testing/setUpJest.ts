@@ -1,0 +1,23 @@
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () =>
+    jest.requireActual<{ default: unknown }>(
+      'react-native-safe-area-context/jest/mock',
+    ).default,
+);
+
+setUpTests();
+
+// The bottom sheet and the reorderable list pass dependency arrays, which Reanimated warns about.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// A new clock for each test discards the timeouts of the previous test's app.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+});
