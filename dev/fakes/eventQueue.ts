@@ -12,23 +12,20 @@ export type EventQueue = {
 export const createEventQueue = (timers: TimerFunctions): EventQueue => {
   const pendingEvents: { deliver: () => void; handle: TimerHandle }[] = [];
 
-  const deliverNextEvent = (): void => {
-    const event = pendingEvents.shift();
-    if (event) {
-      timers.clearTimeout(event.handle);
-      event.deliver();
-    }
-  };
+  const deliverOldestEvent = (): void => pendingEvents.shift()?.deliver();
 
   return {
     enqueue: deliver => {
       pendingEvents.push({
         deliver,
-        handle: timers.setTimeout(deliverNextEvent, 0),
+        handle: timers.setTimeout(deliverOldestEvent, 0),
       });
     },
     hasPendingEvents: () => pendingEvents.length > 0,
-    deliverNextEvent,
+    deliverNextEvent: () => {
+      timers.clearTimeout(pendingEvents[0]?.handle);
+      deliverOldestEvent();
+    },
     clear: () => {
       pendingEvents
         .splice(0)

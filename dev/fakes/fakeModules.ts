@@ -66,8 +66,9 @@ export const createFakeModules = (
     initialValues.language,
   );
   const serviceStatus = createFakeServiceStatus(context, initialValues.status);
-  const mediaSessions = createFakeMediaSessions(context, serviceStatus);
+  // In this order, a connecting listener emits its snapshot before the media sessions.
   const notifications = createFakeNotifications(context, serviceStatus);
+  const mediaSessions = createFakeMediaSessions(context, serviceStatus);
   const overlayWindow = createFakeOverlayWindow(context);
   const scheduler = createFakeScheduler(context);
   const telecom = createFakeTelecom(context, serviceStatus, notifications);
