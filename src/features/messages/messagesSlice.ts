@@ -1,0 +1,40 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
+
+import { removeNotification } from '../notifications/notificationActions';
+import type { Message } from '../overlay/overlayEvents';
+import {
+  compareNewestFirst,
+  MAX_HUB_ITEM_COUNT,
+  type PillItemBase,
+} from '../pill/pillItem';
+
+export type MessageItem = PillItemBase & Message & { type: 'message' };
+
+export const upsertMessage = createAction<MessageItem>(
+  'messages/upsertMessage',
+);
+
+/**
+ * The newest messages, newest first. A plain reducer, because it runs for every notification
+ * and Immer would create a draft of each element.
+ */
+export const messagesReducer = (
+  messages: MessageItem[] = [],
+  action: UnknownAction,
+): MessageItem[] => {
+  if (upsertMessage.match(action)) {
+    const message = action.payload;
+    const previous = messages.find(({ key }) => key === message.key);
+    return isEqual(previous, message)
+      ? messages
+      : [message, ...messages.filter(other => other !== previous)]
+          .sort(compareNewestFirst)
+          .slice(0, MAX_HUB_ITEM_COUNT);
+  }
+  if (removeNotification.match(action)) {
+    const remaining = messages.filter(({ key }) => key !== action.payload);
+    return remaining.length === messages.length ? messages : remaining;
+  }
+  return messages;
+};

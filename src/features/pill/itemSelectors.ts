@@ -1,0 +1,72 @@
+import { LISTENER_MODULE_KEYS } from '../modules/modulesSlice';
+import { createAppSelector } from '../redux/createAppSelector';
+import type { RootState } from '../redux/store';
+import { selectShowsOnlyCalls } from '../visibility/visibilitySelectors';
+import {
+  type HubItem,
+  ITEM_TYPES,
+  type ItemType,
+  type PillItem,
+} from './itemTypes';
+import { compareNewestFirst, MAX_HUB_ITEM_COUNT } from './pillItem';
+
+const NO_ITEMS: PillItem[] = [];
+
+const createTypeSelector = (
+  type: ItemType,
+): ((state: RootState) => PillItem[]) => {
+  const needsListener = LISTENER_MODULE_KEYS.includes(type);
+  return state =>
+    state.modules[type] &&
+    (state.status.listener || !needsListener) &&
+    (type === 'call' || !selectShowsOnlyCalls(state))
+      ? ITEM_TYPES[type].selectItems(state)
+      : NO_ITEMS;
+};
+
+const selectUnflaggedItems = createAppSelector(
+  (Object.keys(ITEM_TYPES) as ItemType[]).map(createTypeSelector),
+  (...itemLists): PillItem[] => NO_ITEMS.concat(...itemLists),
+);
+
+/** Every item that the user may see now, in the order of ITEM_TYPES. */
+const selectItems = createAppSelector(
+  [selectUnflaggedItems, state => state.pill.flagsByItemId],
+  (unflaggedItems, flagsByItemId): PillItem[] => {
+    const items: PillItem[] = [];
+    for (const item of unflaggedItems) {
+      const flags = flagsByItemId[item.id];
+      if (flags?.postedAt !== item.postedAt) {
+        items.push(item);
+      } else if (!flags.isDismissed) {
+        items.push({ ...item, ...flags });
+      }
+    }
+    return items.slice(0, MAX_HUB_ITEM_COUNT);
+  },
+);
+
+export const isHubItem = (item: PillItem): item is HubItem =>
+  item.type !== 'unlock';
+
+export const selectHubItems = createAppSelector(
+  [selectItems],
+  (items): HubItem[] => items.filter(isHubItem).sort(compareNewestFirst),
+);
+
+/** The items that can be primary: highest priority first, then newest first. */
+export const selectRankedItems = createAppSelector(
+  [selectItems],
+  (items): PillItem[] =>
+    items
+      .filter(item => !item.isHubOnly)
+      .sort((a, b) => b.priority - a.priority || compareNewestFirst(a, b)),
+);
+
+export const selectItemById = (
+  state: RootState,
+  itemId: string,
+): HubItem | undefined =>
+  selectItems(state).find(
+    (item): item is HubItem => item.id === itemId && isHubItem(item),
+  );

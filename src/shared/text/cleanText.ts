@@ -1,0 +1,13 @@
+// Bidi and C0/C1 controls only: all of \p{C} would include U+200D, which joins emoji.
+const CONTROL_CHARACTERS =
+  /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]|[^\P{Cc}\n\t]/gu;
+
+/** Removes the characters that would draw as placeholder glyphs or reorder adjacent text. */
+export const cleanText = (text: string | null | undefined): string =>
+  (text ?? '').replace(CONTROL_CHARACTERS, '').trim();
+
+export const cleanLine = (text: string | null | undefined): string =>
+  cleanText(text).replace(/\s+/g, ' ');
+
+export const joinNonEmpty = (parts: string[], separator: string): string =>
+  parts.filter(part => part !== '').join(separator);
