@@ -60,7 +60,10 @@ module.exports = [
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/explicit-function-return-type': 'error',
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
     },
   },
   ...LAYERS.map(createLayerConfig),

@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'react-redux',
   'react-error-boundary',
-  'unicode-segmenter',
 ];
 
 module.exports = {
