@@ -39,6 +39,7 @@ export const parseMediaSession = (
   const playing = playbackState.state !== STATES.paused;
   const isAdvancing =
     playbackState.state === STATES.playing &&
+    playbackState.positionMs >= 0 &&
     playbackState.positionUpdatedAtMs > 0;
 
   return {
@@ -49,7 +50,7 @@ export const parseMediaSession = (
     artist: cleanLine(metadata.artist),
     artUri: getImageUri(metadata.art),
     playing,
-    positionMs: playbackState.positionMs < 0 ? null : playbackState.positionMs,
+    positionMs: Math.max(0, playbackState.positionMs),
     positionUpdatedAtMs: playbackState.positionUpdatedAtMs,
     playbackSpeed: isAdvancing ? Math.max(0, playbackState.playbackSpeed) : 0,
     durationMs: Math.max(0, metadata.durationMs),

@@ -90,3 +90,13 @@ export const openNotificationShade =
     tryCommand('openNotificationShade', () =>
       overlayWindow.openNotificationShade(),
     );
+
+/** Leaves the scene that failed to render, so that the next one can show. */
+export const recoverFromRenderError = (): AppThunk => (dispatch, getState) => {
+  const scene = selectScene(getState());
+  dispatch(
+    scene.kind === 'collapsed'
+      ? flagItem(scene.item, 'isHubOnly')
+      : collapsePill(),
+  );
+};

@@ -4,6 +4,10 @@ import {
   type ImageLoader,
 } from '../images/createImageLoader';
 import { createNativeOverlay } from '../overlay/createNativeOverlay';
+import {
+  createWindowController,
+  type WindowController,
+} from '../overlay/createWindowController';
 import type { NativeOverlay } from '../overlay/NativeOverlay';
 import { createScheduler, type Scheduler } from '../scheduler/createScheduler';
 import {
@@ -19,6 +23,7 @@ export type Services = CommandRunner &
   Omit<AppDependencies, 'nativeModules' | 'storage' | 'writeLog'> & {
     overlay: NativeOverlay;
     overlayWindow: BridgeModules['overlayWindow'];
+    windowController: WindowController;
     scheduler: Scheduler;
     imageLoader: ImageLoader;
     persistence: Persistence;
@@ -33,11 +38,18 @@ export const createServices = ({
 }: AppDependencies): Services => {
   const logger = createLogger(writeLog);
   const scheduler = createScheduler(nativeModules.scheduler, logger);
+  const commandRunner = createCommandRunner(logger, scheduler);
+  const { overlayWindow } = nativeModules;
   return {
     ...otherDependencies,
-    ...createCommandRunner(logger, scheduler),
+    ...commandRunner,
     overlay: createNativeOverlay(nativeModules, scheduler, logger),
-    overlayWindow: nativeModules.overlayWindow,
+    overlayWindow,
+    windowController: createWindowController(
+      overlayWindow,
+      scheduler,
+      commandRunner,
+    ),
     scheduler,
     imageLoader: createImageLoader(nativeModules.images, logger),
     persistence: createPersistence(storage, logger),

@@ -18,6 +18,21 @@ export const canSendDraft = (draft: ReplyDraft): boolean => {
   return draft.status !== 'sending' && length > 0 && length <= MAX_REPLY_LENGTH;
 };
 
+export const editDraft =
+  (message: Message, text: string): AppThunk =>
+  (dispatch, getState) => {
+    const conversationId = getConversationId(message);
+    const isSending =
+      selectDraft(getState(), conversationId)?.status === 'sending';
+    dispatch(
+      setDraft({
+        conversationId,
+        text,
+        status: isSending ? 'sending' : 'editing',
+      }),
+    );
+  };
+
 export const sendReply =
   (message: Message): AppThunk<Promise<void>> =>
   async (dispatch, getState, { overlay, tryCommand }) => {

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CONTROL_SIZE_DP } from '../../../shared/theme/tokens';
+import { Icon, type IconSource } from '../../../shared/ui/Icon';
+import { usePillTheme } from '../theme/usePillTheme';
+import { PillPressable } from './PillPressable';
+
+type RoundButtonProps = {
+  label: string;
+  icon: IconSource;
+  onPress: () => void;
+  iconSize?: number;
+  color?: string;
+  backgroundColor?: string;
+  isFilled?: boolean;
+  isDisabled?: boolean;
+};
+
+export const RoundButton = ({
+  label,
+  icon,
+  onPress,
+  iconSize = 20,
+  color,
+  backgroundColor,
+  isFilled,
+  isDisabled,
+}: RoundButtonProps): ReactElement => {
+  const { palette } = usePillTheme();
+  return (
+    <PillPressable
+      label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor }]}
+    >
+      <Icon
+        source={icon}
+        size={iconSize}
+        color={color ?? palette.text}
+        strokeWidth={2}
+        isFilled={isFilled}
+      />
+    </PillPressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    width: CONTROL_SIZE_DP,
+    height: CONTROL_SIZE_DP,
+    borderRadius: CONTROL_SIZE_DP / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

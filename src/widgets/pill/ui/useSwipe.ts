@@ -1,0 +1,82 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+
+import { setDragging } from '../../../features/pill/pillSlice';
+import { useAppDispatch } from '../../../features/redux/hooks';
+
+const ACTIVATION_DISTANCE_DP = 12;
+// A fling counts as far as it would travel in this time.
+const VELOCITY_PROJECTION_S = 0.1;
+
+export type Translation = { xDp: number; yDp: number };
+
+type SwipeHandlers = {
+  onPress: () => void;
+  onMove?: (xDp: number) => void;
+  /** translation is zero for a cancelled swipe. */
+  onRelease: (translation: Translation) => void;
+};
+
+type Swipe = {
+  gesture: PanGesture;
+  /** For the Pressable inside the GestureDetector. A touch is a swipe or a press, never both. */
+  pressProps: { onPressIn: () => void; onPress: () => void };
+};
+
+export const useSwipe = (
+  testId: string,
+  axis: 'horizontal' | 'both',
+  handlers: SwipeHandlers,
+): Swipe => {
+  const dispatch = useAppDispatch();
+  const hasSwipedRef = useRef(false);
+  // A new gesture object would cost a native update on every render.
+  const handlersRef = useRef(handlers);
+  useEffect(() => {
+    handlersRef.current = handlers;
+  });
+
+  return useMemo(() => {
+    const range: [number, number] = [
+      -ACTIVATION_DISTANCE_DP,
+      ACTIVATION_DISTANCE_DP,
+    ];
+    const pan = Gesture.Pan()
+      .withTestId(testId)
+      .runOnJS(true)
+      .activeOffsetX(range)
+      .onStart(() => {
+        hasSwipedRef.current = true;
+        dispatch(setDragging(true));
+      })
+      .onUpdate(event => handlersRef.current.onMove?.(event.translationX))
+      .onEnd((event, isCompleted) => {
+        dispatch(setDragging(false));
+        handlersRef.current.onRelease(
+          isCompleted
+            ? {
+                xDp:
+                  event.translationX + event.velocityX * VELOCITY_PROJECTION_S,
+                yDp:
+                  event.translationY + event.velocityY * VELOCITY_PROJECTION_S,
+              }
+            : { xDp: 0, yDp: 0 },
+        );
+      });
+    return {
+      gesture:
+        axis === 'both' ? pan.activeOffsetY(range) : pan.failOffsetY(range),
+      pressProps: {
+        onPressIn: () => {
+          hasSwipedRef.current = false;
+        },
+        onPress: () => {
+          if (!hasSwipedRef.current) {
+            handlersRef.current.onPress();
+          }
+          hasSwipedRef.current = false;
+        },
+      },
+    };
+  }, [dispatch, testId, axis]);
+};
