@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { OverlayRoot } from '../../src/app/OverlayRoot';
 import { flushEvents } from './clock';
@@ -9,7 +10,11 @@ export const renderOverlay = async (
   options: StartOptions = {},
 ): Promise<StartedApp> => {
   const startedApp = await startApp(options);
-  render(<OverlayRoot app={startedApp.app} />);
+  render(
+    <View testID="overlay-window">
+      <OverlayRoot app={startedApp.app} />
+    </View>,
+  );
   await flushEvents();
   return startedApp;
 };
