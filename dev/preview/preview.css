@@ -10,6 +10,7 @@
 
 :root {
   color-scheme: light dark;
+  --page-padding: 12px;
   --status-bar-height: 52px;
 }
 
@@ -27,7 +28,7 @@ body {
   align-items: flex-start;
   justify-content: center;
   gap: 40px;
-  padding: 12px 0;
+  padding: var(--page-padding) 0;
 }
 
 .phone {
@@ -54,9 +55,26 @@ body {
   isolation: isolate;
 }
 
+/*
+ * The Activity is edge to edge, and CSS cannot set env(safe-area-inset-top). This sets it on the
+ * element that SafeAreaProvider measures, as a distance from the top of the page.
+ */
+body > [style*='safe-area-inset-top'] {
+  padding-top: calc(var(--page-padding) + var(--status-bar-height)) !important;
+}
+
 .activity {
-  top: var(--status-bar-height);
   overflow: clip;
+}
+
+/* The defaults of a native view. */
+.activity svg {
+  position: relative;
+  flex-shrink: 0;
+}
+
+.activity input {
+  outline: none;
 }
 
 .activity[inert] {
@@ -101,6 +119,13 @@ body {
   font-weight: 600;
 }
 
+/* The navigator asks Android for light icons over these screens. */
+.activity:not([inert]):has(
+    :is([data-testid='home-screen'], [data-testid='onboarding-screen']):not(
+      [aria-hidden='true'] *
+    )
+  )
+  ~ .status-bar,
 .wallpaper ~ .status-bar {
   color: #fff;
 }
