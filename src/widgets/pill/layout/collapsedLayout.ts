@@ -61,11 +61,15 @@ const avoidCamera = (circle: Rect, display: Display): Rect => {
     : circle;
 };
 
+/** Beside the camera at every position, so that it does not cover the clock all day. */
 export const getHubButtonFrame = (
   appearance: PillAppearance,
   display: Display,
-): Rect =>
-  avoidCamera(createFrame(appearance.heightDp, appearance, display), display);
+): Rect => {
+  const circle = createFrame(appearance.heightDp, appearance, display);
+  const camera = getCameraBounds(display);
+  return camera ? moveBeside(circle, camera, display) : circle;
+};
 
 /** Widens the pill until everything clears the camera. If no width does, it goes below the camera. */
 export const layOutCollapsedPill = (

@@ -20,7 +20,7 @@ const CHARGING_ANIMATION_MS = 2100;
 type ChargingPulseProps = { children: ReactNode };
 
 const ChargingPulse = ({ children }: ChargingPulseProps): ReactElement => {
-  const maxGrowth = useAppSelector(selectIsReducedMotion) ? 0 : 0.35;
+  const maxGrowth = useAppSelector(selectIsReducedMotion) ? 0 : 0.2;
   const progress = useProgress(CHARGING_ANIMATION_MS);
   const pulseStyle = useAnimatedStyle(() => {
     const level = getPulseLevel(progress.value, PULSE_COUNT);
