@@ -26,6 +26,10 @@ const WORKLET_PACKAGES = [
   'react-native-worklets',
 ];
 
+// Babel is the slow part of a cold start, so it skips the files that cannot declare a worklet.
+const WORKLET_SOURCE_PATTERN =
+  /worklet|react-native-reanimated|Gesture\.|useAnimated|useDerivedValue/;
+
 const canContainWorklets = (filename: string): boolean =>
   filename.includes('/node_modules/')
     ? filename.endsWith('.js') &&
@@ -37,7 +41,7 @@ const createWorkletsPlugin = (): Plugin => ({
   name: 'worklets',
   enforce: 'pre',
   transform: async (source, filename) => {
-    if (!canContainWorklets(filename)) {
+    if (!canContainWorklets(filename) || !WORKLET_SOURCE_PATTERN.test(source)) {
       return null;
     }
     const result = await transformAsync(source, {
