@@ -23,12 +23,15 @@ const canAlert = ({ ranking }: RawNotification): boolean =>
   ranking.matchesInterruptionFilter && ranking.importance >= IMPORTANCE_DEFAULT;
 
 // Some apps post their children on a silent channel and make the sound with the summary.
+// A summary posted at another time belongs to another message.
 const canAlertThroughSummary = (
   child: RawNotification,
   summary: RawNotification | undefined,
 ): boolean =>
   summary !== undefined &&
   canAlert(summary) &&
+  Math.abs(summary.postTimeMs - child.postTimeMs) <=
+    MAX_CHILD_TO_SUMMARY_GAP_MS &&
   child.ranking.matchesInterruptionFilter &&
   child.groupAlertBehavior !== GROUP_ALERT_CHILDREN &&
   summary.groupAlertBehavior !== GROUP_ALERT_CHILDREN;
@@ -39,6 +42,7 @@ export const createGroupTracker = (
   scheduler: Scheduler,
 ): GroupTracker => {
   let latestSilentChild: ChildReference | null = null;
+  const pendingSummaries = new WeakSet<RawNotification>();
 
   const applyChild: GroupTracker['applyChild'] = (child, origin) => {
     const { key, groupKey, postTimeMs } = child;
@@ -50,6 +54,7 @@ export const createGroupTracker = (
       latestSilentChild = { key, groupKey, postTimeMs };
     }
     if (summary) {
+      pendingSummaries.delete(summary);
       messageTracker.dismissEntry(summary.key);
     }
   };
@@ -72,14 +77,16 @@ export const createGroupTracker = (
 
   const applySummary: GroupTracker['applySummary'] = (summary, origin) => {
     if (index.hasChildren(summary.groupKey)) {
+      messageTracker.dismissEntry(summary.key);
       alertPrecedingChild(summary);
       return;
     }
     // Its first child usually follows at once. Otherwise the summary is the message.
+    pendingSummaries.add(summary);
     scheduler.startTimeout(() => {
       const isCurrent =
         index.notificationsByKey.get(summary.key)?.raw === summary;
-      if (isCurrent && !index.hasChildren(summary.groupKey)) {
+      if (isCurrent && pendingSummaries.has(summary)) {
         messageTracker.applyMessage(summary, {
           origin,
           isSilent: !canAlert(summary),

@@ -42,10 +42,12 @@ const createFingerprint = (raw: RawNotification, message: Message): string =>
   ]);
 
 // A chat can move to another key, and a summary can precede its identical child. Any other
-// notification that equals an earlier one is a separate event.
+// notification that equals an earlier one is a separate event, such as a second missed call.
 const canChangeKey = (raw: RawNotification, message: Message): boolean =>
   hasFlag(raw, 'groupSummary') ||
-  (raw.messages.length > 0 && message.title !== message.appLabel);
+  (raw.messages.length > 0 &&
+    message.title !== message.appLabel &&
+    raw.category !== 'missed_call');
 
 export const createMessageTracker = (
   emitEvent: OverlayEventListener,
@@ -78,9 +80,12 @@ export const createMessageTracker = (
         ? null
         : (keysByFingerprint.get(fingerprint) ?? null);
       const isNew = origin === 'post' && !isRepost && duplicateOfKey === null;
+      const original = isRepost
+        ? previous
+        : entriesByKey.get(duplicateOfKey ?? '');
       const entry: Entry = {
-        message: isRepost
-          ? { ...message, postedAt: previous.message.postedAt }
+        message: original
+          ? { ...message, postedAt: original.message.postedAt }
           : message,
         arrival: {
           isNew,

@@ -13,6 +13,7 @@ import {
 import type { Message } from '../overlay/overlayEvents';
 
 const MAX_SUGGESTED_REPLY_COUNT = 3;
+const MAX_CAPTION_DELAY_MS = 1000;
 // "Five-a-side (2 messages)" or "Ivo (3)", in any language.
 const COUNT_SUFFIX = / \((\d+)[^()]*\)$/;
 
@@ -31,7 +32,8 @@ const isCaption = (
   previous !== undefined &&
   previous.dataMimeType !== null &&
   entry.dataMimeType === null &&
-  entry.senderName === previous.senderName;
+  entry.senderName === previous.senderName &&
+  entry.timestampMs - previous.timestampMs <= MAX_CAPTION_DELAY_MS;
 
 const countUnreadEntries = ({ messages }: RawNotification): number =>
   messages
@@ -57,13 +59,15 @@ const parseConversation = (
     senderName ||
     cleanLine(raw.title);
   const isGroup = raw.isGroupConversation && senderName !== title;
+  // An image or sticker entry can have no text.
+  const text = cleanText(lastEntry.text) || cleanText(raw.text);
   const senderIconUri = getImageUri(incomingEntry?.senderIcon);
   const largeIconUri = getImageUri(raw.largeIcon);
   return {
     title,
     senderName: isGroup && !isOwnEntry(lastEntry) ? senderName : '',
-    text: cleanLine(lastEntry.text),
-    expandedText: cleanText(lastEntry.text),
+    text: cleanLine(text),
+    expandedText: text,
     iconUri: isGroup
       ? (largeIconUri ?? senderIconUri)
       : (senderIconUri ?? largeIconUri),

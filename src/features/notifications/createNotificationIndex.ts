@@ -16,6 +16,10 @@ export type NotificationIndex = {
   hasChildren(groupKey: string): boolean;
 };
 
+// A summary never stands for a service notice that shares its group.
+const isServiceNotice = ({ raw, kind }: ActiveNotification): boolean =>
+  kind === 'hidden' && hasFlag(raw, 'foregroundService');
+
 export const createNotificationIndex = (): NotificationIndex => {
   const notificationsByKey = new Map<string, ActiveNotification>();
   const summariesByGroup = new Map<string, RawNotification>();
@@ -43,7 +47,7 @@ export const createNotificationIndex = (): NotificationIndex => {
     notificationsByKey.set(raw.key, notification);
     if (hasFlag(raw, 'groupSummary')) {
       summariesByGroup.set(raw.groupKey, raw);
-    } else {
+    } else if (!isServiceNotice(notification)) {
       const childKeys = childKeysByGroup.get(raw.groupKey) ?? new Set();
       childKeysByGroup.set(raw.groupKey, childKeys.add(raw.key));
     }

@@ -36,6 +36,14 @@ export type NotificationTracker = {
 
 type KindHandler = (raw: RawNotification, origin: NotificationOrigin) => void;
 
+// A chat whose key becomes the summary is about to be posted under another key, and must not
+// count as new there.
+const canKeepItem = (
+  previousKind: NotificationKind,
+  kind: NotificationKind,
+): boolean =>
+  previousKind === kind || (previousKind === 'message' && kind === 'summary');
+
 export const createNotificationTracker = (
   emitEvent: OverlayEventListener,
   scheduler: Scheduler,
@@ -76,12 +84,14 @@ export const createNotificationTracker = (
     // One malformed notification must not discard the rest of a snapshot.
     try {
       const kind = classifyNotification(raw);
-      const previousKind = index.notificationsByKey.get(raw.key)?.kind ?? kind;
-      if (previousKind !== kind) {
+      const previous = index.notificationsByKey.get(raw.key);
+      if (previous && !canKeepItem(previous.kind, kind)) {
         applyRemoval(raw.key);
       }
       index.setNotification({ raw, kind });
-      handlers[kind]?.(raw, origin);
+      // The end of a suspension posts the app's old notifications again.
+      const wasSuspended = previous?.raw.ranking.isSuspended;
+      handlers[kind]?.(raw, wasSuspended ? 'snapshot' : origin);
     } catch (error) {
       logger.logError('applyNotification', error);
     }
