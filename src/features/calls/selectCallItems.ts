@@ -16,6 +16,15 @@ export type CallItem = PillItemBase &
 
 const COMMAND_ORDER: CallCommand[] = ['decline', 'answer', 'hangUp'];
 
+// Without typed intents, name can hold a status such as "Incoming call".
+const hasCallerName = (call: Call): boolean =>
+  call.name !== '' && Object.values(call.commandRoutes).includes('intent');
+
+// A call can change its key when it connects, so only the caller tells an app's calls apart.
+const isSameCall = (a: Call, b: Call): boolean =>
+  a.package === b.package &&
+  (a.name === b.name || !hasCallerName(a) || !hasCallerName(b));
+
 const createCallItem = (call: Call, isPhoneGranted: boolean): CallItem => {
   const commands = COMMAND_ORDER.filter(command => {
     const route = call.commandRoutes[command];
@@ -53,11 +62,9 @@ export const selectCallItems = createAppSelector(
       // Reversed, so that the later key wins when postedAt is equal.
       .reverse()
       .sort(compareNewestFirst)
-      // One item per app, because a call can change its key when it connects.
       .filter(
         (call, index, newestFirst) =>
-          newestFirst.findIndex(other => other.package === call.package) ===
-          index,
+          newestFirst.findIndex(other => isSameCall(other, call)) === index,
       )
       .map(call => createCallItem(call, isPhoneGranted)),
 );
