@@ -2,6 +2,7 @@
 
 export const NotificationFlag = {
   ONGOING: 2,
+  INSISTENT: 4,
   ONLY_ALERT_ONCE: 8,
   AUTO_CANCEL: 16,
   NO_CLEAR: 32,
@@ -31,7 +32,12 @@ export const Visibility = {
   PUBLIC: 1,
 } as const;
 
-export const PlaybackStateCode = { PAUSED: 2, PLAYING: 3 } as const;
+export const PlaybackStateCode = {
+  STOPPED: 1,
+  PAUSED: 2,
+  PLAYING: 3,
+  BUFFERING: 6,
+} as const;
 
 export const PlaybackAction = {
   PAUSE: 2,

@@ -31,7 +31,7 @@ export const selectMusicItems = createAppSelector(
       return [];
     }
     const notificationArt = Object.values(notificationArtByKey).find(
-      art => art.package === session.package,
+      art => art.package === session.package && art.artUri !== null,
     );
     return [
       {

@@ -3,7 +3,7 @@ import { cleanText } from '../../shared/text/cleanText';
 import { getActivityKind } from '../activities/parseLiveActivity';
 import { KNOWN_PACKAGES } from '../apps/knownPackages';
 import { isLiveCall } from '../calls/parseCall';
-import { hasFlag, isOngoing } from './notificationFields';
+import { hasFlag, hasStyle, isOngoing } from './notificationFields';
 
 export type NotificationKind =
   'mediaArt' | 'call' | 'activity' | 'summary' | 'message' | 'hidden';
@@ -32,7 +32,7 @@ export const classifyNotification = (
   ) {
     return 'hidden';
   }
-  if (raw.hasMediaSession) {
+  if (raw.hasMediaSession || hasStyle(raw, 'MediaStyle')) {
     return 'mediaArt';
   }
   // Before the summary test, because some apps flag their call as a group summary.
