@@ -20,6 +20,13 @@ export type ActivityTracker = {
   deleteEntry(key: string): void;
 };
 
+// An app's second navigation notification is its copy for a watch.
+const isSameActivity = (a: RawNotification, b: RawNotification): boolean =>
+  a.key === b.key ||
+  (a.packageName === b.packageName &&
+    a.category === 'navigation' &&
+    b.category === 'navigation');
+
 export const createActivityTracker = (
   emitEvent: OverlayEventListener,
   scheduler: Scheduler,
@@ -28,6 +35,7 @@ export const createActivityTracker = (
 
   const emitEntry = (entry: Entry): void => {
     entry.emittedAtMs = Date.now();
+    entry.cancelPendingUpdate?.();
     entry.cancelPendingUpdate = null;
     emitEvent({
       event: 'live_activity',
@@ -45,7 +53,7 @@ export const createActivityTracker = (
       };
       entry.latestRaw = raw;
       entriesByKey.set(raw.key, entry);
-      if (entry.isDismissed || entry.cancelPendingUpdate !== null) {
+      if (entry.isDismissed) {
         return;
       }
       // Absolute, because the wall clock can be set back.
@@ -53,19 +61,21 @@ export const createActivityTracker = (
       if (elapsedMs >= MIN_UPDATE_INTERVAL_MS) {
         emitEntry(entry);
       } else {
-        entry.cancelPendingUpdate = scheduler.startTimeout(
+        entry.cancelPendingUpdate ??= scheduler.startTimeout(
           () => emitEntry(entry),
           MIN_UPDATE_INTERVAL_MS - elapsedMs,
         );
       }
     },
     dismissEntry: key => {
-      const entry = entriesByKey.get(key);
-      if (entry) {
-        entry.cancelPendingUpdate?.();
-        entry.isDismissed = true;
-        emitEvent({ event: 'notification_removed', key });
-      }
+      const dismissedRaw = entriesByKey.get(key)?.latestRaw;
+      entriesByKey.forEach((entry, entryKey) => {
+        if (dismissedRaw && isSameActivity(entry.latestRaw, dismissedRaw)) {
+          entry.cancelPendingUpdate?.();
+          entry.isDismissed = true;
+          emitEvent({ event: 'notification_removed', key: entryKey });
+        }
+      });
     },
     deleteEntry: key => {
       entriesByKey.get(key)?.cancelPendingUpdate?.();

@@ -16,6 +16,11 @@ const IMPORTANCE_MIN = 1;
 const hasDeterminateProgress = (raw: RawNotification): boolean =>
   raw.progressMax > 0 && !raw.progressIndeterminate;
 
+const isFinishedTransfer = (raw: RawNotification): boolean =>
+  hasDeterminateProgress(raw) &&
+  raw.progress >= raw.progressMax &&
+  !isOngoing(raw);
+
 const hasChronometer = (raw: RawNotification): boolean =>
   raw.showChronometer && raw.eventTimeMs > 0;
 
@@ -41,7 +46,7 @@ export const getActivityKind = (
   if (isLiveUpdate(raw)) {
     return 'liveUpdate';
   }
-  if (raw.category === 'service') {
+  if (raw.category === 'service' || isFinishedTransfer(raw)) {
     return null;
   }
   // Without the category, an indeterminate bar is usually a sync notice.

@@ -10,6 +10,9 @@ import { createAppSelector } from '../redux/createAppSelector';
 
 export type ActivityItem = PillItemBase & LiveActivity & { type: 'activity' };
 
+// Leaves room in the hub for messages, which have a higher priority.
+const MAX_ACTIVITY_COUNT = 10;
+
 // An app navigates one route at a time; a second notification is its copy for a watch.
 const isNavigationCopy = (
   activity: LiveActivity,
@@ -45,6 +48,7 @@ export const selectActivityItems = createAppSelector(
           !isHiddenByLock(activity.lockScreen, lockState) &&
           !isNavigationCopy(activity, activities),
       )
+      .slice(-MAX_ACTIVITY_COUNT)
       .map(activity => ({
         ...(lockState === 'unlocked'
           ? activity

@@ -2,8 +2,12 @@ export const OWN_PACKAGE_NAME = 'app.lozenge';
 
 /** Every rule that needs a package name, because no field tells the cases apart. */
 export const KNOWN_PACKAGES = {
-  // Android posts notices under this name, for example about the running service.
-  ignoredNotifications: [OWN_PACKAGE_NAME],
+  ignoredNotifications: [
+    // Android posts notices under this name, for example about the running service.
+    OWN_PACKAGE_NAME,
+    // Its low-battery and playback notices repeat the battery and music items.
+    'com.android.systemui',
+  ],
   // These post the system's calls, yet are neither the dialer nor listed in App selection.
   inCallScreens: [
     'com.android.incallui',
