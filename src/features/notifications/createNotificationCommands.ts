@@ -36,7 +36,8 @@ export const createNotificationCommands = (
     }
     // The system applies FLAG_AUTO_CANCEL only to taps in its own shade.
     if (hasFlag(raw, 'autoCancel') && isClearable(raw)) {
-      await notifications.cancelNotification(key);
+      // The app has opened, so a rejection must not keep the card on top of it.
+      await notifications.cancelNotification(key).catch(() => {});
     }
   },
 
