@@ -15,7 +15,7 @@ export type OverlayWindowControls = {
 };
 
 const HIDDEN_WINDOW: WindowState = {
-  layout: { drawBounds: null, touchBounds: [] },
+  layout: { drawBounds: null, touchBounds: [], reportsOutsideTaps: false },
   isFocusable: false,
 };
 
@@ -46,7 +46,11 @@ export const createFakeOverlayWindow = (
     },
     controls: {
       getWindowState: () => windowState,
-      tapOutside: () => outsideTap.emit(),
+      tapOutside: () => {
+        if (windowState.layout.reportsOutsideTaps) {
+          outsideTap.emit();
+        }
+      },
       pressBack: () => {
         if (windowState.isFocusable) {
           backPress.emit();

@@ -6,7 +6,11 @@ import type { WindowLayout } from '../../shared/native/NativeOverlayWindow';
 import type { Cancel, Scheduler } from '../scheduler/createScheduler';
 import type { CommandRunner } from '../services/createCommandRunner';
 
-const HIDDEN_LAYOUT: WindowLayout = { drawBounds: null, touchBounds: [] };
+const HIDDEN_LAYOUT: WindowLayout = {
+  drawBounds: null,
+  touchBounds: [],
+  reportsOutsideTaps: false,
+};
 
 export type WindowController = {
   /** Grows the window at once, and shrinks it when the transition has ended. */
@@ -42,7 +46,7 @@ export const createWindowController = (
       targetLayout = layout;
       cancelShrink?.();
       applyLayout({
-        touchBounds: layout.touchBounds,
+        ...layout,
         drawBounds: getBoundingRect(
           [appliedLayout.drawBounds, layout.drawBounds].filter(
             bounds => bounds !== null,

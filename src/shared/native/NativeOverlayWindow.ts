@@ -14,6 +14,8 @@ export type WindowLayout = {
   drawBounds: Rect | null;
   /** The areas that take touches. Empty makes the window not touchable. */
   touchBounds: Rect[];
+  /** While false, touches on other apps do not wake JavaScript. */
+  reportsOutsideTaps: boolean;
 };
 
 export interface Spec extends TurboModule {

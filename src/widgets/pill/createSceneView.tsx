@@ -86,7 +86,7 @@ const createCardView = (
 ): SceneView => {
   const { maxFrame, strip } = layOutCard(theme.appearance, display, isReplying);
   const content = renderContent(strip);
-  return { layer: { key, frame: maxFrame, isMeasured: true, content } };
+  return { layer: { key, frame: maxFrame, isCard: true, content } };
 };
 
 export const createSceneView = (

@@ -19,7 +19,7 @@ type ContentLayerProps = {
 };
 
 export const ContentLayer = ({
-  layer: { frame, isMeasured, content },
+  layer: { frame, isCard, content },
   shapeFrame: { leftDp: shapeLeftDp, topDp: shapeTopDp },
   fadeMs,
   isOutgoing = false,
@@ -48,10 +48,10 @@ export const ContentLayer = ({
       style={[styles.layer, isOutgoing && styles.outgoing, animatedStyle]}
     >
       <View
-        testID={isMeasured && !isOutgoing ? 'pill-card' : undefined}
-        onLayout={isMeasured ? onLayout : undefined}
+        testID={isCard && !isOutgoing ? 'pill-card' : undefined}
+        onLayout={isCard ? onLayout : undefined}
         style={
-          isMeasured
+          isCard
             ? { width: widthDp, maxHeight: heightDp }
             : { width: widthDp, height: heightDp }
         }

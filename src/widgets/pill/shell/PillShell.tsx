@@ -40,12 +40,12 @@ export const PillShell = ({
     measurement.sequence === sequence
       ? { ...layer.frame, heightDp: measurement.heightDp }
       : null;
-  const targetFrame = layer.isMeasured ? measuredFrame : layer.frame;
+  const targetFrame = layer.isCard ? measuredFrame : layer.frame;
   const hasContent = layer.content !== null;
 
   useWindowLayout(
     targetFrame && [hasContent ? targetFrame : null, secondaryFrame],
-    isTouchable,
+    { isTouchable, reportsOutsideTaps: layer.isCard ?? false },
   );
   const shapeFrame = useAnimatedFrame(initialFrame, targetFrame);
 

@@ -8,8 +8,8 @@ export type Layer = {
   /** Content with the same key updates in place; a new key cross-fades. */
   key: string;
   frame: Rect;
-  /** The content decides the height, up to frame.heightDp. */
-  isMeasured?: boolean;
+  /** The content of a card or the hub decides the height, up to frame.heightDp. */
+  isCard?: boolean;
   content: ReactNode;
 };
 

@@ -10,13 +10,15 @@ import {
 import { usePillTheme } from '../theme/usePillTheme';
 import { GLOW_MARGIN_DP } from './PillGlow';
 
+type TouchOptions = { isTouchable: boolean; reportsOutsideTaps: boolean };
+
 /**
  * Fits the overlay window to frames, and hides it on unmount. Pass null to keep the current
  * layout while a card is being measured.
  */
 export const useWindowLayout = (
   frames: (Rect | null)[] | null,
-  isTouchable: boolean,
+  { isTouchable, reportsOutsideTaps }: TouchOptions,
 ): void => {
   const { windowController } = useServices();
   const { transitionMs } = usePillTheme();
@@ -31,6 +33,7 @@ export const useWindowLayout = (
       {
         drawBounds: bounds && inflateRect(bounds, GLOW_MARGIN_DP),
         touchBounds: isTouchable ? shapes : [],
+        reportsOutsideTaps,
       },
       transitionMs,
     );
