@@ -1,6 +1,7 @@
-import { SECOND_MS } from '../../shared/time/units';
+import { MINUTE_MS, SECOND_MS } from '../../shared/time/units';
 import { observeStore } from '../redux/observeStore';
 import type { AppStore, RootState } from '../redux/store';
+import type { ReplyDraft } from '../reply/replySlice';
 import type { Services } from '../services/createServices';
 import { selectSettings } from '../settings/settingsSlice';
 import { flagItem, type OpenView, setOpenView } from './pillSlice';
@@ -11,9 +12,16 @@ import {
 } from './sceneSelectors';
 
 const MESSAGE_COMPACT_DELAY_MS = 10 * SECOND_MS;
+// An abandoned reply field would keep the keyboard and the frame lease. Its draft is kept.
+const REPLY_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 // A change of any field restarts the timeout.
-type AutoCollapse = { delayMs: number; openView: OpenView; touchCount: number };
+type AutoCollapse = {
+  delayMs: number;
+  openView: OpenView;
+  touchCount: number;
+  latestDraft: ReplyDraft | undefined;
+};
 
 const selectAutoCollapse = (state: RootState): AutoCollapse | null => {
   const { openView, touchCount, isDragging } = state.pill;
@@ -24,10 +32,13 @@ const selectAutoCollapse = (state: RootState): AutoCollapse | null => {
     isDragging ||
     // Exploring a card with TalkBack produces no touches.
     state.device.isScreenReaderOn ||
-    selectIsReplying(state) ||
     selectOpenCardItem(state)?.expandsAutomatically;
-  const delayMs = selectSettings(state).autoCollapseSec * SECOND_MS;
-  return isSuspended ? null : { delayMs, openView, touchCount };
+  const delayMs = selectIsReplying(state)
+    ? REPLY_IDLE_TIMEOUT_MS
+    : selectSettings(state).autoCollapseSec * SECOND_MS;
+  return isSuspended
+    ? null
+    : { delayMs, openView, touchCount, latestDraft: state.reply.drafts[0] };
 };
 
 const selectIsOpenViewObsolete = (state: RootState): boolean => {
