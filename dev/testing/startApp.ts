@@ -1,4 +1,8 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { act } from '@testing-library/react-native';
+
 import { type AppInstance, createApp } from '../../src/app/createApp';
+import type { AppThunk } from '../../src/features/redux/store';
 import { buildStorageEntries } from '../builders';
 import {
   createFakeDevice,
@@ -27,6 +31,8 @@ export type StartedApp = {
   store: AppInstance['store'];
   /** Resolves once the event, and those that it causes, have been delivered. */
   emitEvent(event: DeviceEvent): Promise<void>;
+  /** Dispatches as a screen would, and resolves like emitEvent. */
+  dispatch(action: UnknownAction | AppThunk<unknown>): Promise<void>;
 };
 
 const createDevice = ({
@@ -63,6 +69,10 @@ export const startApp = async (
     store: app.store,
     emitEvent: async event => {
       device.emitEvent(event);
+      await flushEvents();
+    },
+    dispatch: async action => {
+      await act(async () => app.store.dispatch(action));
       await flushEvents();
     },
   };
