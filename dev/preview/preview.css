@@ -121,9 +121,11 @@ body > [style*='safe-area-inset-top'] {
 
 /* The navigator asks Android for light icons over these screens. */
 .activity:not([inert]):has(
-    :is([data-testid='home-screen'], [data-testid='onboarding-screen']):not(
-      [aria-hidden='true'] *
-    )
+    :is(
+      [data-testid='home-screen'],
+      [data-testid='onboarding-screen'],
+      [data-testid='sheet']
+    ):not([aria-hidden='true'] *)
   )
   ~ .status-bar,
 .wallpaper ~ .status-bar {

@@ -2,6 +2,8 @@ export type Colors = {
   background: string;
   surface: string;
   surfaceMuted: string;
+  /** The selected segment, on surfaceMuted. */
+  surfaceRaised: string;
   textPrimary: string;
   textSecondary: string;
   accent: string;
@@ -22,6 +24,7 @@ export const LIGHT_COLORS: Colors = {
   background: '#F6F5FB',
   surface: '#FFFFFF',
   surfaceMuted: '#ECEBF6',
+  surfaceRaised: '#FFFFFF',
   textPrimary: '#1B1944',
   textSecondary: '#66648C',
   accent: '#1668CF',
@@ -38,6 +41,7 @@ export const DARK_COLORS: Colors = {
   background: '#111022',
   surface: '#1C1B33',
   surfaceMuted: '#2A2947',
+  surfaceRaised: '#3C3B64',
   textPrimary: '#F3F2FC',
   textSecondary: '#A6A4C8',
   accent: '#6DB3FF',

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FONTS } from './tokens';
 
 export const TYPOGRAPHY = StyleSheet.create({
-  display: { fontFamily: FONTS.bold, fontSize: 44, lineHeight: 56 },
+  display: { fontFamily: FONTS.bold, fontSize: 40, lineHeight: 52 },
   headline: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 32 },
   title: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 22 },

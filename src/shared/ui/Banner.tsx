@@ -1,53 +1,55 @@
 import TriangleAlertIcon from 'lucide-static/icons/triangle-alert.svg';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_RADIUS_DP, GAP_DP } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
-import { Button } from './Button';
-import { Icon } from './Icon';
-
-const TONES = {
-  error: { fill: 'errorMuted', content: 'error', button: 'destructive' },
-  notice: { fill: 'surface', content: 'accent', button: 'tonal' },
-} as const;
+import { Icon, type IconSource } from './Icon';
+import { IconButton } from './IconButton';
 
 type BannerProps = {
-  tone: keyof typeof TONES;
+  tone: 'error' | 'accent';
   title: string;
   message: string;
-  actionLabel: string;
-  onAction: () => void;
+  iconAction?: { icon: IconSource; label: string; onPress: () => void };
+  /** Shown below the message. */
+  children?: ReactNode;
 };
 
 export const Banner = ({
   tone,
   title,
   message,
-  actionLabel,
-  onAction,
+  iconAction,
+  children,
 }: BannerProps): ReactElement => {
   const colors = useColors();
-  const { fill, content, button } = TONES[tone];
 
   return (
     <View
       style={[
         styles.banner,
-        { backgroundColor: colors[fill], borderColor: colors[content] },
+        { backgroundColor: colors[`${tone}Muted`], borderColor: colors[tone] },
       ]}
     >
-      <View accessible role="alert" aria-live="polite" style={styles.summary}>
-        <Icon source={TriangleAlertIcon} color={colors[content]} />
-        <View style={styles.texts}>
-          <AppText variant="bodyBold" color={content}>
+      <View style={styles.summary}>
+        <Icon source={TriangleAlertIcon} color={colors[tone]} />
+        <View accessible role="alert" aria-live="polite" style={styles.texts}>
+          <AppText variant="labelBold" color={tone}>
             {title}
           </AppText>
-          <AppText variant="label">{message}</AppText>
+          <AppText variant={iconAction ? 'caption' : 'label'}>
+            {message}
+          </AppText>
         </View>
+        {iconAction && (
+          <View style={styles.iconAction}>
+            <IconButton {...iconAction} color={tone} />
+          </View>
+        )}
       </View>
-      <Button variant={button} label={actionLabel} onPress={onAction} />
+      {children}
     </View>
   );
 };
@@ -55,10 +57,12 @@ export const Banner = ({
 const styles = StyleSheet.create({
   banner: {
     gap: GAP_DP,
-    padding: 16,
+    paddingHorizontal: 16,
+    paddingVertical: 14,
     borderWidth: 1,
     borderRadius: CONTROL_RADIUS_DP,
   },
-  summary: { flexDirection: 'row', gap: GAP_DP },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: GAP_DP },
   texts: { flex: 1, gap: 2 },
+  iconAction: { marginHorizontal: -GAP_DP },
 });

@@ -39,7 +39,6 @@ export const TextField = ({
       <TextInput
         aria-label={label}
         returnKeyType="done"
-        disableFullscreenUI
         cursorColor={colors.accent}
         placeholderTextColor={colors.textSecondary}
         {...inputProps}

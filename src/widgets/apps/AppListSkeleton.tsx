@@ -16,7 +16,7 @@ import { useColors } from '../../shared/theme/useColors';
 
 const LABEL_WIDTHS_DP = [120, 168, 96, 144, 112, 156];
 const PULSE_DURATION_MS = 800;
-const PULSE_OPACITY = 0.4;
+const PULSE_OPACITY = 0.6;
 
 export const AppListSkeleton = (): ReactElement => {
   const { t } = useTranslation('apps');

@@ -52,7 +52,9 @@ export const SegmentedControl = <Option extends string>({
           positionStyle,
         ]}
       >
-        <View style={[styles.indicator, { backgroundColor: colors.surface }]} />
+        <View
+          style={[styles.indicator, { backgroundColor: colors.surfaceRaised }]}
+        />
       </Animated.View>
       {options.map(option => {
         const isSelected = option === value;

@@ -6,6 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { findServiceFault } from '../../features/permissions/permissions';
 import { useAppSelector } from '../../features/redux/hooks';
 import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
 
 export const ServiceBanner = (): ReactElement | null => {
   const { t } = useTranslation('home');
@@ -25,8 +26,12 @@ export const ServiceBanner = (): ReactElement | null => {
       tone="error"
       title={t(`banner.${state}.title`)}
       message={t(`services.${permission}.${state}.banner`)}
-      actionLabel={t(`banner.${state}.action`)}
-      onAction={() => navigation.navigate('PermissionSheet', { permission })}
-    />
+    >
+      <Button
+        variant="destructive"
+        label={t(`banner.${state}.action`)}
+        onPress={() => navigation.navigate('PermissionSheet', { permission })}
+      />
+    </Banner>
   );
 };

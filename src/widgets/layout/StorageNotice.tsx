@@ -1,3 +1,5 @@
+import RotateCwIcon from 'lucide-static/icons/rotate-cw.svg';
+import XIcon from 'lucide-static/icons/x.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,18 +28,24 @@ export const StorageNotice = (): ReactElement | null => {
         tone="error"
         title={t('saveError.title')}
         message={t('saveError.message')}
-        actionLabel={t('retry')}
-        onAction={handleRetry}
+        iconAction={{
+          icon: RotateCwIcon,
+          label: t('retry'),
+          onPress: handleRetry,
+        }}
       />
     );
   }
   return hasLoadError ? (
     <Banner
-      tone="notice"
+      tone="accent"
       title={t('loadError.title')}
       message={t('loadError.message')}
-      actionLabel={t('dismiss')}
-      onAction={() => dispatch(setLoadError(false))}
+      iconAction={{
+        icon: XIcon,
+        label: t('dismiss'),
+        onPress: () => dispatch(setLoadError(false)),
+      }}
     />
   ) : null;
 };

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Permission } from '../../features/permissions/permissions';
-import { requestPermission } from '../../features/permissions/requestPermission';
+import {
+  openPermissionSettings,
+  showPhonePermissionDialog,
+} from '../../features/permissions/permissionThunks';
 import { usePermissionState } from '../../features/permissions/usePermissionState';
 import { useAppDispatch } from '../../features/redux/hooks';
 import { AppText } from '../../shared/ui/AppText';
@@ -14,7 +17,7 @@ import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 type PermissionRequestProps = {
   permission: Permission;
-  /** Keeps the way to the system page open after the grant, for withdrawing it. */
+  /** Also offers the system page after the grant, so that the user can revoke it. */
   isRevocable?: boolean;
 };
 
@@ -28,10 +31,21 @@ export const PermissionRequest = ({
   const navigation = useNavigation();
   const openSystemSettings = useOpenSystemSettings();
   const state = usePermissionState(permission);
+  const [isDialogBlocked, setIsDialogBlocked] = useState(false);
+  const requestState =
+    state === 'missing' && isDialogBlocked ? 'blocked' : state;
+  const hasRemedy =
+    requestState === 'blocked' || requestState === 'disconnected';
+  const hasDialog = permission === 'phone';
 
-  const handleRequest = (): void => {
-    openSystemSettings(() => dispatch(requestPermission(permission)));
-  };
+  const handleOpenSettings = (): Promise<void> =>
+    openSystemSettings(() => dispatch(openPermissionSettings(permission)));
+
+  const handleShowDialog = (): Promise<void> =>
+    openSystemSettings(async () => {
+      const result = await dispatch(showPhonePermissionDialog());
+      setIsDialogBlocked(result === 'blocked');
+    });
 
   return (
     <>
@@ -47,7 +61,7 @@ export const PermissionRequest = ({
         permission={permission}
         isGranted={state !== 'missing'}
       />
-      {state === 'missing' && permission !== 'phone' && (
+      {requestState === 'missing' && !hasDialog && (
         <Button
           variant="link"
           label={t('restrictedHelp')}
@@ -57,19 +71,22 @@ export const PermissionRequest = ({
           style={styles.helpLink}
         />
       )}
-      {state === 'missing' && (
-        <Button label={t(`${permission}.request`)} onPress={handleRequest} />
+      {requestState === 'missing' && (
+        <Button
+          label={t(`${permission}.request`)}
+          onPress={hasDialog ? handleShowDialog : handleOpenSettings}
+        />
       )}
-      {state === 'disconnected' && (
-        <AppText variant="label" color="error" isCentered>
-          {t('disconnectedRemedy')}
+      {hasRemedy && (
+        <AppText aria-live="polite" variant="label" color="error" isCentered>
+          {t(`remedies.${requestState}`)}
         </AppText>
       )}
-      {(state === 'disconnected' || (state === 'granted' && isRevocable)) && (
+      {(hasRemedy || (state === 'granted' && isRevocable)) && (
         <Button
           variant="tonal"
           label={t('openSettings')}
-          onPress={handleRequest}
+          onPress={handleOpenSettings}
         />
       )}
     </>

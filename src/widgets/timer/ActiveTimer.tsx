@@ -1,4 +1,4 @@
-import SquareIcon from 'lucide-static/icons/square.svg';
+import CircleStopIcon from 'lucide-static/icons/circle-stop.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -19,7 +19,7 @@ export const ActiveTimer = ({ timer }: ActiveTimerProps): ReactElement => {
   const { t } = useTranslation('timer');
   const dispatch = useAppDispatch();
   const stopAction = {
-    icon: SquareIcon,
+    icon: CircleStopIcon,
     label: t('stop'),
     onPress: (): void => {
       dispatch(stopTimer('timer'));
