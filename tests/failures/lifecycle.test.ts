@@ -173,7 +173,7 @@ describe('when the process restarts with no Activity', () => {
 
   test('a running timer continues', async () => {
     const pill = await renderPill();
-    await pill.dispatchAction(startTimer({ durationMs: 60_000, label: 'Tea' }));
+    await pill.dispatch(startTimer({ durationMs: 60_000, label: 'Tea' }));
     await advanceTime(2000);
     await restartProcess(pill);
 
@@ -191,7 +191,7 @@ describe('when the process restarts with no Activity', () => {
 
   test('stored data is unchanged', async () => {
     const pill = await renderPill();
-    await pill.dispatchAction(updateSettings({ theme: 'neon' }));
+    await pill.dispatch(updateSettings({ theme: 'neon' }));
     const expectedEntries = pill.device.storage.getEntries();
     await restartProcess(pill);
 

@@ -69,7 +69,7 @@ const postTelecomCall: Step = pill =>
   });
 
 const startTeaTimer: Step = pill =>
-  pill.dispatchAction(startTimer({ durationMs: 10_000, label: 'Tea' }));
+  pill.dispatch(startTimer({ durationMs: 10_000, label: 'Tea' }));
 
 /** The steps that call each method. The type makes a new native method fail to compile here. */
 const STEPS_BY_METHOD: Record<Exclude<MethodName, ScreenMethodName>, Step[]> = {
@@ -79,8 +79,8 @@ const STEPS_BY_METHOD: Record<Exclude<MethodName, ScreenMethodName>, Step[]> = {
   setFocusable: [],
   cancelAlarm: [],
   stopEvents: [
-    pill => pill.dispatchAction(updateSettings({ enabled: false })),
-    pill => pill.dispatchAction(updateSettings({ enabled: true })),
+    pill => pill.dispatch(updateSettings({ enabled: false })),
+    pill => pill.dispatch(updateSettings({ enabled: true })),
   ],
   requestListenerRebind: [
     pill => pill.device.setStatus({ isListenerConnected: false }),
@@ -91,9 +91,7 @@ const STEPS_BY_METHOD: Record<Exclude<MethodName, ScreenMethodName>, Step[]> = {
   loadImage: [postMessage],
   loadAppIcon: [
     pill =>
-      pill.dispatchAction(
-        addShortcut({ packageName: 'com.bank', label: 'Bank' }),
-      ),
+      pill.dispatch(addShortcut({ packageName: 'com.bank', label: 'Bank' })),
     openHub,
   ],
   launchApp: [startTeaTimer, expandPill, () => pressButton(/^Tea/)],
@@ -123,8 +121,7 @@ const STEPS_BY_METHOD: Record<Exclude<MethodName, ScreenMethodName>, Step[]> = {
   ],
   scheduleAlarm: [startTeaTimer],
   getSystemInfo: [
-    pill =>
-      pill.dispatchAction(setModuleEnabled({ key: 'sysinfo', enabled: true })),
+    pill => pill.dispatch(setModuleEnabled({ key: 'sysinfo', enabled: true })),
     expandPill,
   ],
 };

@@ -90,7 +90,7 @@ describe.each<[string, typeof answerCall, MethodName]>([
   test('reaches neither storage nor a log', async () => {
     const { pill, getOutput } = await renderWithOutputCapture();
     await performFlow(pill);
-    await pill.dispatchAction(updateSettings({ theme: 'neon' }));
+    await pill.dispatch(updateSettings({ theme: 'neon' }));
 
     expect(getOutput()).toContain('neon');
     expect(getOutput()).not.toContain(MARKER);
@@ -100,7 +100,7 @@ describe.each<[string, typeof answerCall, MethodName]>([
     const { pill, getOutput } = await renderWithOutputCapture();
     pill.device.rejectMethod(method, new Error(MARKER));
     await performFlow(pill);
-    await pill.dispatchAction(updateSettings({ theme: 'neon' }));
+    await pill.dispatch(updateSettings({ theme: 'neon' }));
 
     expect(getOutput()).toContain('failed');
     expect(getOutput()).not.toContain(MARKER);

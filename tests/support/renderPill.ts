@@ -1,10 +1,8 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import type { DeepPartial } from '../../dev/builders';
 import {
-  flushEvents,
   getHubLabels,
   getPillButton,
   measureCard,
@@ -12,7 +10,6 @@ import {
   type StartOptions,
 } from '../../dev/testing';
 import { collapsePill, openHub } from '../../src/features/pill/pillThunks';
-import type { AppThunk } from '../../src/features/redux/store';
 import type { RawMediaSession } from '../../src/shared/native/NativeMediaSessions';
 import type { RawNotification } from '../../src/shared/native/NativeNotifications';
 
@@ -40,10 +37,6 @@ export const renderPill = async (options: StartOptions = {}) => {
       emitEvent({ event: 'notification_removed', key }),
     setSessions: (...sessions: SessionFields[]) =>
       emitEvent({ event: 'raw_media_sessions', sessions }),
-    dispatchAction: async (action: UnknownAction | AppThunk<unknown>) => {
-      await act(async () => store.dispatch(action));
-      await flushEvents();
-    },
     getAlertCount: () => [...glows].filter(glow => glow !== null).length,
     /** Opens the hub through the store, because hub-only items draw no pill to press. */
     readHubLabels: async () => {

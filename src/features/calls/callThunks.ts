@@ -8,13 +8,13 @@ import { setLastEndCommandTime, upsertCall } from './callsSlice';
 const END_COMMAND_DEBOUNCE_MS = 1000;
 
 export const receiveCall =
-  (call: Call): AppThunk =>
+  (call: Call, isNew: boolean): AppThunk =>
   (dispatch, getState) => {
     const previousState = getState().calls[call.key]?.state;
     dispatch(upsertCall(call));
     const hasStartedRinging =
       call.state === 'ringing' && previousState !== 'ringing';
-    if (hasStartedRinging && call.passesDoNotDisturb) {
+    if (isNew && hasStartedRinging && call.passesDoNotDisturb) {
       dispatch(alertItem(call.key));
     }
   };

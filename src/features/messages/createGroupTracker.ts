@@ -63,6 +63,7 @@ export const createGroupTracker = (
     if (latestSilentChild?.groupKey !== summary.groupKey) {
       return;
     }
+    // From the post that changed the content; an unchanged repost moves child.postTimeMs.
     const gapMs = summary.postTimeMs - latestSilentChild.postTimeMs;
     const child = index.notificationsByKey.get(latestSilentChild.key)?.raw;
     latestSilentChild = null;

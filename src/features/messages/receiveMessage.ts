@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../../shared/time/units';
 import { isAppEnabled } from '../apps/allowedAppsSlice';
 import type { Message, MessageArrival } from '../overlay/overlayEvents';
-import { PRIORITIES } from '../pill/pillItem';
+import { MAX_HUB_ITEM_COUNT, PRIORITIES } from '../pill/pillItem';
 import { selectItemById } from '../pill/itemSelectors';
 import { alertItem } from '../pill/pillThunks';
 import type { AppThunk, RootState } from '../redux/store';
@@ -48,12 +48,27 @@ const shouldBeHubOnly = (
   );
 };
 
+const isBeyondHubLimit = (
+  { messages }: RootState,
+  message: Message,
+): boolean => {
+  const lastMessage = messages[MAX_HUB_ITEM_COUNT - 1];
+  return (
+    lastMessage !== undefined &&
+    message.postedAt <= lastMessage.postedAt &&
+    messages.every(({ key }) => key !== message.key)
+  );
+};
+
 export const receiveMessage =
   (message: Message, arrival: MessageArrival): AppThunk =>
   (dispatch, getState) => {
     const state = getState();
     // Filtered here too, so that other apps cannot displace allowed messages from the list.
     if (!isAppEnabled(state.allowedApps, message.package)) {
+      return;
+    }
+    if (!arrival.isNew && isBeyondHubLimit(state, message)) {
       return;
     }
     const isHubOnly = shouldBeHubOnly(state, message, arrival);

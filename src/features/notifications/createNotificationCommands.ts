@@ -1,5 +1,6 @@
 import type { BridgeModules } from '../../shared/native/bridgeModules';
 import type { NativeOverlay } from '../overlay/NativeOverlay';
+import type { Logger } from '../services/createLogger';
 import type { NotificationTracker } from './createNotificationTracker';
 import { findReplyAction, hasFlag, isClearable } from './notificationFields';
 
@@ -11,6 +12,7 @@ type NotificationCommands = Pick<
 export const createNotificationCommands = (
   notifications: BridgeModules['notifications'],
   tracker: NotificationTracker,
+  logger: Logger,
 ): NotificationCommands => ({
   reply: async (key, text) => {
     const { raw } = tracker.getNotification(key);
@@ -37,7 +39,9 @@ export const createNotificationCommands = (
     // The system applies FLAG_AUTO_CANCEL only to taps in its own shade.
     if (hasFlag(raw, 'autoCancel') && isClearable(raw)) {
       // The app has opened, so a rejection must not keep the card on top of it.
-      await notifications.cancelNotification(key).catch(() => {});
+      await notifications
+        .cancelNotification(key)
+        .catch(error => logger.logError('cancelNotification', error));
     }
   },
 

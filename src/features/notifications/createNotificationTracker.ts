@@ -55,8 +55,12 @@ export const createNotificationTracker = (
   const activityTracker = createActivityTracker(emitEvent, scheduler);
   let telephonyState: TelephonyState = { isRinging: false };
 
-  const emitCall = (raw: RawNotification): void =>
-    emitEvent({ event: 'call', ...parseCall(raw, telephonyState) });
+  const emitCall: KindHandler = (raw, origin) =>
+    emitEvent({
+      event: 'call',
+      ...parseCall(raw, telephonyState),
+      isNew: origin === 'post',
+    });
 
   const handlers: Record<NotificationKind, KindHandler | null> = {
     message: groupTracker.applyChild,
@@ -105,13 +109,16 @@ export const createNotificationTracker = (
       [...index.notificationsByKey.keys()]
         .filter(key => !snapshotKeys.has(key))
         .forEach(applyRemoval);
-      notifications.forEach(raw => applyNotification(raw, 'snapshot'));
+      // Newest first, so that the store can skip the messages beyond the hub's limit.
+      [...notifications]
+        .sort((a, b) => b.postTimeMs - a.postTimeMs)
+        .forEach(raw => applyNotification(raw, 'snapshot'));
     },
     applyTelephonyState: state => {
       telephonyState = state;
       index.notificationsByKey.forEach(({ raw, kind }) => {
         if (kind === 'call') {
-          emitCall(raw);
+          emitCall(raw, 'post');
         }
       });
     },

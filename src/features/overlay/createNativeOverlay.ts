@@ -137,7 +137,7 @@ export const createNativeOverlay = (
     openAppNotificationSettings: packageName =>
       apps.openAppNotificationSettings(packageName),
 
-    ...createNotificationCommands(notifications, notificationTracker),
+    ...createNotificationCommands(notifications, notificationTracker, logger),
     ...createCallCommands(modules, notificationTracker),
 
     sendMediaCommand: (sessionId, command) =>

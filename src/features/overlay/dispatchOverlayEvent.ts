@@ -28,7 +28,7 @@ export const dispatchOverlayEvent = (
     case 'notification_removed':
       return dispatch(removeNotification(event.key));
     case 'call':
-      return dispatch(receiveCall(event));
+      return dispatch(receiveCall(event, event.isNew));
     case 'live_activity':
       return dispatch(upsertActivity(event));
     case 'media':

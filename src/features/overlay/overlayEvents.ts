@@ -131,7 +131,8 @@ type OverlayEventPayloads = {
   notification_posted: Message & { arrival: MessageArrival };
   /** Applies to whichever message, call, live activity or cover has this key. */
   notification_removed: { key: string };
-  call: Call;
+  /** isNew is false in a snapshot. */
+  call: Call & { isNew: boolean };
   live_activity: LiveActivity;
   media: MediaSession;
   media_removed: { sessionId: string };
