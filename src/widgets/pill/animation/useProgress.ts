@@ -21,5 +21,5 @@ export const useProgress = (durationMs: number): SharedValue<number> => {
 /** Rises from 0 to 1 and back pulseCount times while progress runs from 0 to 1. */
 export const getPulseLevel = (progress: number, pulseCount: number): number => {
   'worklet';
-  return Math.sin(Math.PI * pulseCount * progress) ** 2;
+  return (1 - Math.cos(2 * Math.PI * pulseCount * progress)) / 2;
 };

@@ -45,7 +45,7 @@ export const CollapsedButton = ({
     }
   };
 
-  const { gesture, pressProps } = useSwipe(gestureTestId, 'both', {
+  const { gesture, handlePress } = useSwipe(gestureTestId, 'both', {
     onPress: () => dispatch(item ? expandItem(item.id) : openHub()),
     onRelease: ({ xDp, yDp }: Translation) => {
       if (Math.abs(xDp) >= Math.max(MIN_HORIZONTAL_SWIPE_DP, Math.abs(yDp))) {
@@ -64,7 +64,7 @@ export const CollapsedButton = ({
   return (
     <GestureDetector gesture={gesture}>
       <PillPressable
-        {...pressProps}
+        onPress={handlePress}
         label={label}
         onLongPress={handleOpenHub}
         gestureActions={[

@@ -53,7 +53,7 @@ export const HubRow = memo(({ item }: HubRowProps): ReactElement => {
   const isDismissible = dismissal !== 'none';
   const handleDismiss = (): Promise<void> => dispatch(dismissItem(item));
 
-  const { gesture, pressProps } = useSwipe(`row-${item.id}`, 'horizontal', {
+  const { gesture, handlePress } = useSwipe(`row-${item.id}`, 'horizontal', {
     onPress: () =>
       dispatch(openSource ? openItemSource(item) : expandItem(item.id)),
     onMove: xDp => {
@@ -77,7 +77,7 @@ export const HubRow = memo(({ item }: HubRowProps): ReactElement => {
         style={[styles.row, { backgroundColor: palette.surface }, offsetStyle]}
       >
         <PillPressable
-          {...pressProps}
+          onPress={handlePress}
           label={getAccessibleLabel(summary)}
           gestureActions={
             isDismissible

@@ -20,7 +20,7 @@ type SwipeHandlers = {
 type Swipe = {
   gesture: PanGesture;
   /** For the Pressable inside the GestureDetector. A touch is a swipe or a press, never both. */
-  pressProps: { onPressIn: () => void; onPress: () => void };
+  handlePress: () => void;
 };
 
 export const useSwipe = (
@@ -45,6 +45,9 @@ export const useSwipe = (
       .withTestId(testId)
       .runOnJS(true)
       .activeOffsetX(range)
+      .onBegin(() => {
+        hasSwipedRef.current = false;
+      })
       .onStart(() => {
         hasSwipedRef.current = true;
         dispatch(setDragging(true));
@@ -66,16 +69,10 @@ export const useSwipe = (
     return {
       gesture:
         axis === 'both' ? pan.activeOffsetY(range) : pan.failOffsetY(range),
-      pressProps: {
-        onPressIn: () => {
-          hasSwipedRef.current = false;
-        },
-        onPress: () => {
-          if (!hasSwipedRef.current) {
-            handlersRef.current.onPress();
-          }
-          hasSwipedRef.current = false;
-        },
+      handlePress: () => {
+        if (!hasSwipedRef.current) {
+          handlersRef.current.onPress();
+        }
       },
     };
   }, [dispatch, testId, axis]);
