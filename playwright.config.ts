@@ -2,9 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/testing/findChromium';
 
-const HOST = '127.0.0.1';
-const PORT = Number(process.env.E2E_PORT ?? 5183);
-const BASE_URL = `http://${HOST}:${PORT}`;
+const BASE_URL = 'http://localhost:5183';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -33,7 +31,9 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `npm run dev -- --host ${HOST} --port ${PORT} --strictPort`,
+    command: 'npm run dev -- --strictPort',
     url: BASE_URL,
+    // Vite runs one server per project, so the tests share a preview that is already open.
+    reuseExistingServer: !process.env.CI,
   },
 });

@@ -75,6 +75,8 @@ export default defineConfig(({ mode }) => ({
     alias: { 'react-native': 'react-native-web' },
     extensions: EXTENSIONS,
   },
+  // Not Vite's default, so that the Chromium tests cannot reuse another project's server.
+  server: { port: 5183 },
   optimizeDeps: {
     // Transforms add these imports, so the scan misses them and a late discovery reloads the page.
     include: ['react-native-svg', 'react/jsx-runtime', 'react/jsx-dev-runtime'],

@@ -34,6 +34,7 @@ export const test = baseTest.extend<Fixtures>({
         query.set(name, String(value));
       }
       await page.goto(`/?${query}`);
+      await page.waitForFunction(() => 'fakeDevice' in window);
       await page.evaluate(() => window.fakeDevice.ready);
     }),
   emitEvent: ({ page }, provide) =>

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { MEDIA_EVENT } from '../../dev/builders/specificationEvents';
 import {
@@ -27,9 +26,6 @@ const renderSettledMusic = async (options = {}) => {
   return app;
 };
 
-const getPillHeight = () =>
-  (getAnimatedStyle(screen.getByTestId('pill')) as { height: number }).height;
-
 test('only the collapsed pill takes touches', async () => {
   const { device } = await renderSettledMusic();
 
@@ -48,7 +44,9 @@ test('the window grows before the shape does', async () => {
   await expandPill();
 
   expect(device.getWindowState().layout.touchBounds).toEqual([CARD_BOUNDS]);
-  expect(getPillHeight()).toBe(PILL_BOUNDS.heightDp);
+  expect(screen.getByTestId('pill')).toHaveAnimatedStyle({
+    height: PILL_BOUNDS.heightDp,
+  });
 });
 
 test('the window shrinks after the shape has', async () => {
@@ -77,7 +75,9 @@ test.each(['slow', 'normal', 'fast'])(
       Math.max(...getCallArguments(device, 'requestFrames').map(Number)),
     );
 
-    expect(getPillHeight()).toBe(CARD_HEIGHT_DP);
+    expect(screen.getByTestId('pill')).toHaveAnimatedStyle({
+      height: CARD_HEIGHT_DP,
+    });
   },
 );
 
@@ -87,7 +87,9 @@ test('with reduced motion the shape changes in one frame', async () => {
   await expandPill();
   await advanceTime(20);
 
-  expect(getPillHeight()).toBe(CARD_HEIGHT_DP);
+  expect(screen.getByTestId('pill')).toHaveAnimatedStyle({
+    height: CARD_HEIGHT_DP,
+  });
 });
 
 test('the defaults enclose a corner camera', async () => {
