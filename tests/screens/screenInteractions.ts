@@ -8,15 +8,6 @@ import type { RawServiceStatus } from '../../src/shared/native/NativeServiceStat
 export type HomeLinkName =
   'Customise' | 'Apps' | 'Timer' | 'Shortcuts' | 'Settings';
 
-// The test renderer has no native view tags, which every bottom sheet warns about.
-const SHEET_WARNING = "Couldn't find the scrollable node handle id!";
-const printWarning = console.warn;
-jest.spyOn(console, 'warn').mockImplementation((...args) => {
-  if (args[0] !== SHEET_WARNING) {
-    printWarning(...args);
-  }
-});
-
 const getActivity = (): RenderedApp['activity'] =>
   within(screen.getByTestId('activity'));
 
