@@ -13,7 +13,7 @@ import type { ColorName } from '../../shared/theme/tokens';
 import { useColors } from '../../shared/theme/useColors';
 import { formatCountdown } from '../../shared/time/formatDuration';
 import { AppText } from '../../shared/ui/AppText';
-import { ProgressRing } from '../pill/ui/ProgressRing';
+import { ProgressRing } from '../../shared/ui/ProgressRing';
 import { TimeDisplay } from './TimeDisplay';
 
 const RING_SIZE_DP = 252;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Icon, type IconSource } from '../../../shared/ui/Icon';
+import { ProgressRing } from '../../../shared/ui/ProgressRing';
 import { applyOpacity } from '../theme/pillPalette';
 import { usePillTheme } from '../theme/usePillTheme';
 import { Disc } from './Disc';
-import { ProgressRing } from './ProgressRing';
 
 type AccentIconProps = {
   source: IconSource;

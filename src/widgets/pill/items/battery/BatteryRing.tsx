@@ -8,10 +8,10 @@ import type { BatteryItem } from '../../../../features/battery/batterySelectors'
 import { selectIsReducedMotion } from '../../../../features/device/deviceSlice';
 import { useAppSelector } from '../../../../features/redux/hooks';
 import { Icon } from '../../../../shared/ui/Icon';
+import { ProgressRing } from '../../../../shared/ui/ProgressRing';
 import { getPulseLevel, useProgress } from '../../animation/useProgress';
 import type { PillPalette } from '../../theme/pillPalette';
 import { usePillTheme } from '../../theme/usePillTheme';
-import { ProgressRing } from '../../ui/ProgressRing';
 import type { ItemIconProps } from '../itemView';
 
 const PULSE_COUNT = 3;

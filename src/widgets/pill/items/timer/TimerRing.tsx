@@ -12,9 +12,9 @@ import {
 } from '../../../../features/timers/timerItem';
 import { MINUTE_MS } from '../../../../shared/time/units';
 import { Icon, type IconSource } from '../../../../shared/ui/Icon';
+import { ProgressRing } from '../../../../shared/ui/ProgressRing';
 import { usePillTheme } from '../../theme/usePillTheme';
 import { Disc } from '../../ui/Disc';
-import { ProgressRing } from '../../ui/ProgressRing';
 import type { ItemIconProps } from '../itemView';
 
 const getIconSource = ({ kind, state }: TimerItem): IconSource => {
