@@ -2,12 +2,7 @@ import GripVerticalIcon from 'lucide-static/icons/grip-vertical.svg';
 import Trash2Icon from 'lucide-static/icons/trash-2.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type AccessibilityActionEvent,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { useAppDispatch } from '../../features/redux/hooks';
@@ -21,7 +16,7 @@ import { useColors } from '../../shared/theme/useColors';
 import { Icon } from '../../shared/ui/Icon';
 import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
-import { Touchable } from '../../shared/ui/Touchable';
+import { type GestureAction, Touchable } from '../../shared/ui/Touchable';
 import { AppIcon } from '../apps/AppIcon';
 
 type ShortcutRowProps = {
@@ -45,18 +40,21 @@ export const ShortcutRow = ({
   const { haptics } = useServices();
   const startDrag = useReorderableDrag();
   const label = shortcut.label || shortcut.packageName;
-  const moveActions = [
-    ...(isFirst ? [] : [{ name: 'moveUp', label: t('moveUp') }]),
-    ...(isLast ? [] : [{ name: 'moveDown', label: t('moveDown') }]),
+  const moveActions: GestureAction[] = [
+    ...(isFirst
+      ? []
+      : [{ name: 'moveUp', label: t('moveUp'), onAction: () => onMove(-1) }]),
+    ...(isLast
+      ? []
+      : [
+          { name: 'moveDown', label: t('moveDown'), onAction: () => onMove(1) },
+        ]),
   ];
 
   const handleDragStart = (): void => {
     haptics.trigger('impactLight');
     startDrag();
   };
-
-  const handleMoveAction = ({ nativeEvent }: AccessibilityActionEvent): void =>
-    onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1);
 
   return (
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
@@ -72,8 +70,7 @@ export const ShortcutRow = ({
       <Touchable
         testID="shortcut"
         role="listitem"
-        accessibilityActions={moveActions}
-        onAccessibilityAction={handleMoveAction}
+        gestureActions={moveActions}
         onLongPress={handleDragStart}
         style={styles.summary}
       >

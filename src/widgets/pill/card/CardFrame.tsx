@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { countTouch } from '../../../features/pill/pillSlice';
 import { collapsePill } from '../../../features/pill/pillThunks';
 import { useAppDispatch } from '../../../features/redux/hooks';
+import { Touchable } from '../../../shared/ui/Touchable';
 import { CARD_PADDING_DP, type CardLayout } from '../layout/cardLayout';
 import { CutoutRow } from '../ui/CutoutRow';
-import { PillPressable } from '../ui/PillPressable';
 
 /** The strip has a fixed width beside the camera, so its text scales less than the card's. */
 export const MAX_STRIP_FONT_SCALE = 1.3;
@@ -44,13 +44,13 @@ export const CardFrame = ({
         layout={strip.row}
         style={{ marginTop: strip.topDp, minHeight: strip.minHeightDp }}
         leading={
-          <PillPressable
-            label={t('collapse')}
+          <Touchable
+            aria-label={t('collapse')}
             onPress={() => dispatch(collapsePill())}
             style={styles.caption}
           >
             {caption}
-          </PillPressable>
+          </Touchable>
         }
         trailing={<View style={styles.accessory}>{accessory}</View>}
       />

@@ -7,8 +7,8 @@ import { openItemSource } from '../../../features/pill/pillThunks';
 import { useAppDispatch } from '../../../features/redux/hooks';
 import { joinNonEmpty } from '../../../shared/text/cleanText';
 import { CONTROL_SIZE_DP } from '../../../shared/theme/tokens';
+import { Touchable } from '../../../shared/ui/Touchable';
 import type { ItemSummary } from '../items/itemView';
-import { PillPressable } from '../ui/PillPressable';
 import { SummaryText } from '../ui/SummaryText';
 
 export const HEADER_ICON_SIZE_DP = 52;
@@ -45,14 +45,14 @@ export const CardHeader = ({
   return (
     <View style={styles.header}>
       {getItemRules(item.type).openSource ? (
-        <PillPressable
-          label={joinNonEmpty([summary.title, summary.body], ', ')}
+        <Touchable
+          aria-label={joinNonEmpty([summary.title, summary.body], ', ')}
           accessibilityHint={t('openAppHint')}
           onPress={() => dispatch(openItemSource(item))}
           style={styles.content}
         >
           {content}
-        </PillPressable>
+        </Touchable>
       ) : (
         <View accessible style={styles.content}>
           {content}

@@ -11,7 +11,7 @@ import {
   openNotificationShade,
 } from '../../../features/pill/pillThunks';
 import { useAppDispatch } from '../../../features/redux/hooks';
-import { type GestureAction, PillPressable } from '../ui/PillPressable';
+import { type GestureAction, Touchable } from '../../../shared/ui/Touchable';
 import { type Translation, useSwipe } from '../ui/useSwipe';
 
 const MIN_HORIZONTAL_SWIPE_DP = 36;
@@ -63,9 +63,9 @@ export const CollapsedButton = ({
 
   return (
     <GestureDetector gesture={gesture}>
-      <PillPressable
+      <Touchable
         onPress={handlePress}
-        label={label}
+        aria-label={label}
         onLongPress={handleOpenHub}
         gestureActions={[
           ...(item ? itemActions : []),
@@ -78,7 +78,7 @@ export const CollapsedButton = ({
         style={styles.button}
       >
         {children}
-      </PillPressable>
+      </Touchable>
     </GestureDetector>
   );
 };

@@ -15,6 +15,7 @@ import {
   openItemSource,
 } from '../../../features/pill/pillThunks';
 import { useAppDispatch } from '../../../features/redux/hooks';
+import { Touchable } from '../../../shared/ui/Touchable';
 import { createSpring } from '../animation/animations';
 import { useStartAnimation } from '../animation/useStartAnimation';
 import {
@@ -23,7 +24,6 @@ import {
   useItemTime,
 } from '../items/itemViews';
 import { usePillTheme } from '../theme/usePillTheme';
-import { PillPressable } from '../ui/PillPressable';
 import { PillText } from '../ui/PillText';
 import { RoundButton } from '../ui/RoundButton';
 import { SummaryText } from '../ui/SummaryText';
@@ -76,9 +76,9 @@ export const HubRow = memo(({ item }: HubRowProps): ReactElement => {
         testID="hub-item"
         style={[styles.row, { backgroundColor: palette.surface }, offsetStyle]}
       >
-        <PillPressable
+        <Touchable
           onPress={handlePress}
-          label={getAccessibleLabel(summary)}
+          aria-label={getAccessibleLabel(summary)}
           gestureActions={
             isDismissible
               ? [
@@ -101,7 +101,7 @@ export const HubRow = memo(({ item }: HubRowProps): ReactElement => {
               {summary.age}
             </PillText>
           )}
-        </PillPressable>
+        </Touchable>
         <RoundButton
           label={t('hub.expand')}
           icon={ChevronDownIcon}

@@ -7,9 +7,9 @@ import { useAppDispatch, useAppSelector } from '../../../features/redux/hooks';
 import { launchShortcut } from '../../../features/shortcuts/launchShortcut';
 import { selectHubShortcuts } from '../../../features/shortcuts/shortcutsSlice';
 import { CONTROL_SIZE_DP } from '../../../shared/theme/tokens';
+import { Touchable } from '../../../shared/ui/Touchable';
 import { Avatar } from '../ui/Avatar';
 import { ErrorText } from '../ui/ErrorText';
-import { PillPressable } from '../ui/PillPressable';
 
 const ICON_SIZE_DP = 40;
 
@@ -32,9 +32,9 @@ export const ShortcutRow = (): ReactElement | null => {
     <View style={styles.footer}>
       <View style={styles.row}>
         {shortcuts.map(({ packageName, label }) => (
-          <PillPressable
+          <Touchable
             key={packageName}
-            label={label}
+            aria-label={label}
             onPress={() => handleLaunch(packageName)}
             style={styles.shortcut}
           >
@@ -43,7 +43,7 @@ export const ShortcutRow = (): ReactElement | null => {
               imageUri={getAppIconUri(packageName)}
               sizeDp={ICON_SIZE_DP}
             />
-          </PillPressable>
+          </Touchable>
         ))}
       </View>
       {hasLaunchFailed && <ErrorText>{t('hub.launchFailed')}</ErrorText>}

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_SIZE_DP } from '../../../shared/theme/tokens';
+import { Touchable } from '../../../shared/ui/Touchable';
 import { applyOpacity } from '../theme/pillPalette';
 import { usePillTheme } from '../theme/usePillTheme';
-import { PillPressable } from './PillPressable';
 import { PillText } from './PillText';
 
 type ChipRowProps = {
@@ -27,14 +27,14 @@ export const ChipRow = ({
   return (
     <View style={styles.row}>
       {chips.map(({ label, onPress }, index) => (
-        <PillPressable
+        <Touchable
           key={index}
-          label={label}
+          aria-label={label}
           onPress={onPress}
           style={[styles.chip, chipStyle]}
         >
           <PillText isBold={!isOutlined}>{label}</PillText>
-        </PillPressable>
+        </Touchable>
       ))}
     </View>
   );

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CONTROL_SIZE_DP } from '../../../shared/theme/tokens';
+import {
+  CONTROL_SIZE_DP,
+  DISABLED_OPACITY,
+} from '../../../shared/theme/tokens';
 import { Icon, type IconSource } from '../../../shared/ui/Icon';
+import { Touchable } from '../../../shared/ui/Touchable';
 import { usePillTheme } from '../theme/usePillTheme';
-import { PillPressable } from './PillPressable';
 
 type RoundButtonProps = {
   label: string;
@@ -29,11 +32,15 @@ export const RoundButton = ({
 }: RoundButtonProps): ReactElement => {
   const { palette } = usePillTheme();
   return (
-    <PillPressable
-      label={label}
+    <Touchable
+      aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, { backgroundColor }]}
+      style={[
+        styles.button,
+        { backgroundColor },
+        isDisabled && styles.disabled,
+      ]}
     >
       <Icon
         source={icon}
@@ -42,7 +49,7 @@ export const RoundButton = ({
         strokeWidth={2}
         isFilled={isFilled}
       />
-    </PillPressable>
+    </Touchable>
   );
 };
 
@@ -54,4 +61,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disabled: { opacity: DISABLED_OPACITY },
 });
