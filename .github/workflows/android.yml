@@ -32,6 +32,7 @@ jobs:
       - run: npm ci
       - run: npm run lint
       - run: npm run typecheck
+      - run: npm run check-bundle
       - name: Run the JavaScript tests
         run: CHROMIUM_PATH="$(command -v google-chrome)" npm test
 
