@@ -122,6 +122,15 @@ describe('an unreadable key', () => {
     expect(store.getState().storage.hasLoadError).toBe(true);
   });
 
+  test('clears the notice once it can be read', async () => {
+    const { store, storage } = await startWithUnreadableApps();
+
+    storage.clearFailures();
+    await advanceTime(1000);
+
+    expect(store.getState().storage.hasLoadError).toBe(false);
+  });
+
   test('is not overwritten by a change', async () => {
     const { store, storage } = await startWithUnreadableApps();
 

@@ -50,6 +50,7 @@ export const createPersistence = (
   // The slice as last read or written; for an unread key, its initial state.
   const savedSlices = new Map<SliceName, Record<string, unknown>>();
   let isVersionWritten = false;
+  let hasInvalidData = false;
   let queue = Promise.resolve(true);
 
   const enqueueOperation = (
@@ -83,7 +84,9 @@ export const createPersistence = (
     const record = STORED_RECORDS[name];
     const json = await storage.getItem(record.key);
     const stored = record.readSlice(
-      createJsonReader(json, () => dispatch(setLoadError(true))),
+      createJsonReader(json, () => {
+        hasInvalidData = true;
+      }),
     );
     const initial = savedSlices.get(name) ?? {};
     unreadNames.delete(name);
@@ -93,6 +96,9 @@ export const createPersistence = (
         [name]: mergeChanges(stored, initial, getState()[name]),
       }),
     );
+    if (unreadNames.size === 0) {
+      dispatch(setLoadError(hasInvalidData));
+    }
   };
 
   const writeSlice = async (
