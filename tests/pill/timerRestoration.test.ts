@@ -9,6 +9,8 @@ import {
   renderOverlay,
   startApp,
 } from '../../dev/testing';
+import { clearAllData } from '../../src/features/storage/storageThunks';
+import { stopTimer } from '../../src/features/timers/timersSlice';
 import {
   startStopwatch,
   startTimer,
@@ -108,4 +110,38 @@ test('a restart does not stop a vibration in progress', async () => {
   await startApp({ device });
 
   expect(device.isVibrating()).toBe(true);
+});
+
+describe('after a restart that cannot read the timers', () => {
+  const restartWithUnreadableTimers = async () => {
+    const { device } = await runForTwentySeconds();
+    device.restartProcess();
+    device.storage.failReads('timers');
+    return startApp({ device });
+  };
+
+  test('the stored timer still vibrates', async () => {
+    const { device } = await restartWithUnreadableTimers();
+
+    await advanceTime(40_000);
+
+    expect(device.isVibrating()).toBe(true);
+  });
+
+  test('stopping a new timer cancels its alarm', async () => {
+    const { device, dispatch } = await restartWithUnreadableTimers();
+    await dispatch(startTimer({ durationMs: 10_000, label: '' }));
+
+    await dispatch(stopTimer('timer'));
+
+    expect(device.getScheduledAlarm()).toBeNull();
+  });
+
+  test('clearAllData cancels the alarm', async () => {
+    const { device, dispatch } = await restartWithUnreadableTimers();
+
+    await dispatch(clearAllData());
+
+    expect(device.getScheduledAlarm()).toBeNull();
+  });
 });

@@ -26,6 +26,8 @@ export type Persistence = {
   saveSlices(store: StoreAccess): Promise<boolean>;
   /** Resets the store, removes every key and writes the defaults. */
   clearSlices(store: StoreAccess): Promise<boolean>;
+  /** false while the store holds defaults in place of the stored slice. */
+  isSliceLoaded(name: SliceName): boolean;
 };
 
 /** Applies the entries in which current differs from initial to stored. */
@@ -154,5 +156,6 @@ export const createPersistence = (
         );
         return writeChangedSlices(store);
       }),
+    isSliceLoaded: name => !unreadNames.has(name),
   };
 };

@@ -26,14 +26,10 @@ const selectRunningTimer = ({
   return { id, durationMs, startedAt, accumulatedMs };
 };
 
-// A finished timer keeps its alarm, because cancelling also stops the vibration.
-const selectNeedsAlarm = ({ timers: { timer } }: RootState): boolean =>
-  timer?.state === 'running' || timer?.state === 'finished';
-
 /** Keeps the timers in step with the wall clock, and the exact alarm in step with the timer. */
 export const observeTimers = (
   store: AppStore,
-  { overlay, scheduler, runWithRetry }: Services,
+  { overlay, persistence, scheduler, runWithRetry }: Services,
 ): void => {
   observeStore(
     store,
@@ -77,9 +73,17 @@ export const observeTimers = (
       : undefined,
   );
 
-  observeStore(store, selectNeedsAlarm, needsAlarm =>
-    needsAlarm
-      ? undefined
-      : runWithRetry('cancelTimerAlarm', overlay.cancelTimerAlarm),
+  observeStore(
+    store,
+    // A finished timer keeps its alarm, because cancelling also stops the vibration. Until the
+    // timers are loaded, the alarm can belong to a stored one.
+    ({ timers: { timer } }) =>
+      timer
+        ? timer.state === 'idle' || timer.state === 'paused'
+        : persistence.isSliceLoaded('timers'),
+    isAlarmObsolete =>
+      isAlarmObsolete
+        ? runWithRetry('cancelTimerAlarm', overlay.cancelTimerAlarm)
+        : undefined,
   );
 };
