@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   CALL_EVENT,
+  MEDIA_EVENT,
   MESSAGE_EVENT,
 } from '../../dev/builders/specificationEvents';
 import {
@@ -115,6 +116,22 @@ test('a reply goes to its own conversation when another message arrives', async 
   expect(getCallArguments(device, 'sendReply')).toEqual([
     [MESSAGE_EVENT.key, 0, 'ok'],
   ]);
+});
+
+test('the card stays open when newer messages fill the hub', async () => {
+  const { emitEvent } = await openMessageCard();
+  await emitEvent(MEDIA_EVENT);
+  await typeReply('ok');
+
+  for (let index = 0; index < 20; index++) {
+    await emitEvent({
+      ...MESSAGE_EVENT,
+      key: `other-${index}`,
+      title: `Sender ${index}`,
+    });
+  }
+
+  expect(getReplyField()).toHaveDisplayValue('ok');
 });
 
 test('a draft is not offered to another conversation that reuses the key', async () => {

@@ -4,16 +4,17 @@ import isEqual from 'fast-deep-equal';
 import { removeNotification } from '../notifications/notificationActions';
 import type { Message } from '../overlay/overlayEvents';
 import {
+  applyHubLimit,
   compareNewestFirst,
-  MAX_HUB_ITEM_COUNT,
   type PillItemBase,
 } from '../pill/pillItem';
 
 export type MessageItem = PillItemBase & Message & { type: 'message' };
 
-export const upsertMessage = createAction<MessageItem>(
-  'messages/upsertMessage',
-);
+export const upsertMessage = createAction<{
+  message: MessageItem;
+  openItemId: string | null;
+}>('messages/upsertMessage');
 
 /**
  * The newest messages, newest first. A plain reducer, because it runs for every notification
@@ -24,13 +25,16 @@ export const messagesReducer = (
   action: UnknownAction,
 ): MessageItem[] => {
   if (upsertMessage.match(action)) {
-    const message = action.payload;
+    const { message, openItemId } = action.payload;
     const previous = messages.find(({ key }) => key === message.key);
-    return isEqual(previous, message)
-      ? messages
-      : [message, ...messages.filter(other => other !== previous)]
-          .sort(compareNewestFirst)
-          .slice(0, MAX_HUB_ITEM_COUNT);
+    if (isEqual(previous, message)) {
+      return messages;
+    }
+    const otherMessages = messages.filter(other => other !== previous);
+    return applyHubLimit(
+      [message, ...otherMessages].sort(compareNewestFirst),
+      openItemId,
+    );
   }
   if (removeNotification.match(action)) {
     const remaining = messages.filter(({ key }) => key !== action.payload);

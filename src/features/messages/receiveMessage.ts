@@ -3,6 +3,7 @@ import { isAppEnabled } from '../apps/allowedAppsSlice';
 import type { Message, MessageArrival } from '../overlay/overlayEvents';
 import { MAX_HUB_ITEM_COUNT, PRIORITIES } from '../pill/pillItem';
 import { selectItemById } from '../pill/itemSelectors';
+import { selectOpenItemId } from '../pill/pillSlice';
 import { alertItem } from '../pill/pillThunks';
 import type { AppThunk, RootState } from '../redux/store';
 import { isWithinQuietHours } from '../settings/quietHours';
@@ -74,11 +75,14 @@ export const receiveMessage =
     const isHubOnly = shouldBeHubOnly(state, message, arrival);
     dispatch(
       upsertMessage({
-        ...message,
-        type: 'message',
-        id: message.key,
-        priority: PRIORITIES.message,
-        isHubOnly,
+        message: {
+          ...message,
+          type: 'message',
+          id: message.key,
+          priority: PRIORITIES.message,
+          isHubOnly,
+        },
+        openItemId: selectOpenItemId(state),
       }),
     );
     if (arrival.isNew && !isHubOnly) {

@@ -8,7 +8,8 @@ import {
   type ItemType,
   type PillItem,
 } from './itemTypes';
-import { compareNewestFirst, MAX_HUB_ITEM_COUNT } from './pillItem';
+import { applyHubLimit, compareNewestFirst } from './pillItem';
+import { selectOpenItemId } from './pillSlice';
 
 const NO_ITEMS: PillItem[] = [];
 
@@ -31,8 +32,8 @@ const selectUnflaggedItems = createAppSelector(
 
 /** Every item that the user may see now, in the order of ITEM_TYPES. */
 const selectItems = createAppSelector(
-  [selectUnflaggedItems, state => state.pill.flagsByItemId],
-  (unflaggedItems, flagsByItemId): PillItem[] => {
+  [selectUnflaggedItems, state => state.pill.flagsByItemId, selectOpenItemId],
+  (unflaggedItems, flagsByItemId, openItemId): PillItem[] => {
     const items: PillItem[] = [];
     for (const item of unflaggedItems) {
       const flags = flagsByItemId[item.id];
@@ -42,7 +43,7 @@ const selectItems = createAppSelector(
         items.push({ ...item, ...flags });
       }
     }
-    return items.slice(0, MAX_HUB_ITEM_COUNT);
+    return applyHubLimit(items, openItemId);
   },
 );
 

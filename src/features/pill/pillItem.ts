@@ -36,3 +36,16 @@ export const compareNewestFirst = (
   a: { postedAt: number },
   b: { postedAt: number },
 ): number => b.postedAt - a.postedAt;
+
+/** Drops items from the end, except the one whose card is open. */
+export const applyHubLimit = <Item extends PillItemBase>(
+  items: Item[],
+  openItemId: string | null,
+): Item[] => {
+  const openItem = items
+    .slice(MAX_HUB_ITEM_COUNT)
+    .find(({ id }) => id === openItemId);
+  return openItem
+    ? [...items.slice(0, MAX_HUB_ITEM_COUNT - 1), openItem]
+    : items.slice(0, MAX_HUB_ITEM_COUNT);
+};

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { removeNotification } from '../notifications/notificationActions';
+import type { RootState } from '../redux/store';
 import type { PillItemBase } from './pillItem';
 
 export type OpenView = { kind: 'card'; itemId: string } | { kind: 'hub' };
@@ -85,3 +86,6 @@ export const {
   countTouch,
   setDragging,
 } = pillSlice.actions;
+
+export const selectOpenItemId = ({ pill }: RootState): string | null =>
+  pill.openView?.kind === 'card' ? pill.openView.itemId : null;

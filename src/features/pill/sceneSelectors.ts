@@ -8,6 +8,7 @@ import {
 } from '../visibility/visibilitySelectors';
 import { isHubItem, selectItemById, selectRankedItems } from './itemSelectors';
 import { type HubItem, ITEM_TYPES, type PillItem } from './itemTypes';
+import { selectOpenItemId } from './pillSlice';
 
 /** What the overlay draws. The pill animates out to `empty`, and vanishes at once for `hidden`. */
 export type Scene =
@@ -30,10 +31,8 @@ const getItemScene = (item: HubItem, rankedItems: HubItem[]): Scene => {
 };
 
 export const selectOpenCardItem = (state: RootState): HubItem | undefined => {
-  const { openView } = state.pill;
-  return openView?.kind === 'card'
-    ? selectItemById(state, openView.itemId)
-    : undefined;
+  const itemId = selectOpenItemId(state);
+  return itemId === null ? undefined : selectItemById(state, itemId);
 };
 
 const selectIsHidden = (state: RootState): boolean =>
