@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   CALL_EVENT,
@@ -15,6 +15,7 @@ import {
   renderOverlay,
   typeReply,
 } from '../../dev/testing';
+import { collapsePill } from '../../src/features/pill/pillThunks';
 
 const openMessageCard = async () => {
   const app = await renderOverlay();
@@ -198,6 +199,18 @@ describe('the window', () => {
     await flushEvents();
 
     expect(app.device.getWindowState().isFocusable).toBe(false);
+  });
+
+  test('ignores a focus event that arrives after the card has closed', async () => {
+    const { device, store } = await openMessageCard();
+
+    await act(async () => {
+      store.dispatch(collapsePill());
+      fireEvent(getReplyField(), 'focus');
+    });
+    await expandPill();
+
+    expect(device.getWindowState().isFocusable).toBe(false);
   });
 
   test('does not become focusable by itself when an interrupted card returns', async () => {
