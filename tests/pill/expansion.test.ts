@@ -13,6 +13,7 @@ import {
   pressButton,
   renderOverlay,
 } from '../../dev/testing';
+import { setDragging } from '../../src/features/pill/pillSlice';
 
 const openMusicCard = async (options = {}) => {
   const app = await renderOverlay(options);
@@ -59,6 +60,24 @@ test('a touch on the card restarts the auto-collapse timeout', async () => {
   await advanceTime(4000);
 
   expect(isExpanded()).toBe(true);
+});
+
+test('a drag suspends auto-collapse', async () => {
+  const { dispatch } = await openMusicCard();
+  await dispatch(setDragging(true));
+
+  await advanceTime(20_000);
+
+  expect(isExpanded()).toBe(true);
+});
+
+test('the card collapses two minutes into a drag that never ends', async () => {
+  const { dispatch } = await openMusicCard();
+  await dispatch(setDragging(true));
+
+  await advanceTime(120_000);
+
+  expect(isExpanded()).toBe(false);
 });
 
 test('the card does not auto-collapse while TalkBack is on', async () => {

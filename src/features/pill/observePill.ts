@@ -12,8 +12,9 @@ import {
 } from './sceneSelectors';
 
 const MESSAGE_COMPACT_DELAY_MS = 10 * SECOND_MS;
-// An abandoned reply field would keep the keyboard and the frame lease. Its draft is kept.
-const REPLY_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+// An abandoned reply field would keep the keyboard and the frame lease, and a drag reports no
+// end when its view unmounts.
+const INTERACTION_TIMEOUT_MS = 2 * MINUTE_MS;
 
 // A change of any field restarts the timeout.
 type AutoCollapse = {
@@ -29,13 +30,13 @@ const selectAutoCollapse = (state: RootState): AutoCollapse | null => {
     return null;
   }
   const isSuspended =
-    isDragging ||
     // Exploring a card with TalkBack produces no touches.
     state.device.isScreenReaderOn ||
     selectOpenCardItem(state)?.expandsAutomatically;
-  const delayMs = selectIsReplying(state)
-    ? REPLY_IDLE_TIMEOUT_MS
-    : selectSettings(state).autoCollapseSec * SECOND_MS;
+  const delayMs =
+    isDragging || selectIsReplying(state)
+      ? INTERACTION_TIMEOUT_MS
+      : selectSettings(state).autoCollapseSec * SECOND_MS;
   return isSuspended
     ? null
     : { delayMs, openView, touchCount, latestDraft: state.reply.drafts[0] };
