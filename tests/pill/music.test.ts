@@ -11,6 +11,7 @@ import {
   pressButton,
   renderOverlay,
 } from '../../dev/testing';
+import { renderPill } from '../support/renderPill';
 
 const openMusicCard = async (session = {}) => {
   const app = await renderOverlay();
@@ -89,6 +90,21 @@ test('music leaves the pill after 60 s paused', async () => {
   await advanceTime(59_999);
   expect(screen.getByTestId('pill')).toBeOnTheScreen();
   await advanceTime(1);
+  expect(screen.queryByTestId('pill')).toBeNull();
+});
+
+test('a session that paused long ago does not show when the playing one ends', async () => {
+  const { setSessions } = await renderPill();
+  const pausedSession = {
+    sessionId: 'paused',
+    metadata: { title: 'Podcast' },
+    playbackState: { state: PlaybackStateCode.PAUSED },
+  };
+  await setSessions(pausedSession, { metadata: { title: 'Song A' } });
+  await advanceTime(60_000);
+
+  await setSessions(pausedSession);
+
   expect(screen.queryByTestId('pill')).toBeNull();
 });
 

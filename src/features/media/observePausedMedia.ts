@@ -1,8 +1,19 @@
+import { createAppSelector } from '../redux/createAppSelector';
 import { observeStore } from '../redux/observeStore';
 import type { AppStore } from '../redux/store';
 import type { Services } from '../services/createServices';
-import { selectActiveSession } from './mediaSelectors';
 import { expirePausedSessions, PAUSE_TIMEOUT_MS } from './mediaSlice';
+
+/** Of every session that has not timed out, since any of them can become the active one. */
+const selectEarliestPauseTime = createAppSelector(
+  [state => state.media.sessionsById],
+  (sessionsById): number | null => {
+    const pauseTimes = Object.values(sessionsById)
+      .filter(session => !session.hasPauseTimedOut)
+      .flatMap(session => session.pausedAt ?? []);
+    return pauseTimes.length > 0 ? Math.min(...pauseTimes) : null;
+  },
+);
 
 /** Makes music hub-only after PAUSE_TIMEOUT_MS. */
 export const observePausedMedia = (
@@ -11,13 +22,8 @@ export const observePausedMedia = (
 ): void =>
   observeStore(
     store,
-    state => {
-      const session = selectActiveSession(state);
-      // Scheduled again at screen-on, because timeouts exclude deep sleep.
-      return state.device.isScreenOn && session && !session.hasPauseTimedOut
-        ? session.pausedAt
-        : null;
-    },
+    // Scheduled again at screen-on, because timeouts exclude deep sleep.
+    state => (state.device.isScreenOn ? selectEarliestPauseTime(state) : null),
     pausedAt =>
       pausedAt === null
         ? undefined
