@@ -11,7 +11,8 @@ import {
   pressButton,
   renderOverlay,
 } from '../../dev/testing';
-import { renderPill } from '../support/renderPill';
+import { clearAllData } from '../../src/features/storage/storageThunks';
+import { getPillLabel, renderPill } from '../support/renderPill';
 
 const openMusicCard = async (session = {}) => {
   const app = await renderOverlay();
@@ -106,6 +107,15 @@ test('a session that paused long ago does not show when the playing one ends', a
   await setSessions(pausedSession);
 
   expect(screen.queryByTestId('pill')).toBeNull();
+});
+
+test('playing music stays in the pill after clearAllData', async () => {
+  const { emitEvent, dispatch } = await renderOverlay();
+  await emitEvent(MEDIA_EVENT);
+
+  await dispatch(clearAllData());
+
+  expect(getPillLabel()).toContain('Song A');
 });
 
 test('ignoreMedia hides the session of that app', async () => {
