@@ -130,6 +130,42 @@ describe('when the listener disconnects', () => {
   });
 });
 
+describe('when the accessibility service reconnects', () => {
+  const setOverlayConnected = async (
+    { device }: RenderedPill,
+    isOverlayConnected: boolean,
+  ) => {
+    device.setStatus({ isOverlayConnected });
+    await flushEvents();
+  };
+
+  test('a stop that completes late does not remove the new items', async () => {
+    const pill = await renderPill();
+    await pill.setSessions({ metadata: { title: 'Low Tide' } });
+    jest
+      .spyOn(pill.device.dependencies.nativeModules.telecom, 'stopEvents')
+      .mockReturnValue(new Promise(resolve => setTimeout(resolve, 100)));
+
+    await setOverlayConnected(pill, false);
+    await setOverlayConnected(pill, true);
+    await advanceTime(SETTLE_MS);
+
+    expect(getPillLabel()).toBe('Low Tide');
+  });
+
+  test('a charge that ended in the meantime is never drawn', async () => {
+    const pill = await renderPill();
+    await pill.emitEvent({ event: 'battery', level: 50, charging: true });
+    await setOverlayConnected(pill, false);
+    await pill.emitEvent({ event: 'battery', level: 80, charging: false });
+    pill.device.clearRecordedCalls();
+
+    await setOverlayConnected(pill, true);
+
+    expect(getCallArguments(pill.device, 'setWindowLayout')).toEqual([]);
+  });
+});
+
 describe('when the process restarts with no Activity', () => {
   const restartProcess = ({ device }: RenderedPill) => {
     device.restartProcess();

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Battery } from '../overlay/overlayEvents';
 
 type BatteryState = {
-  /** null until the first event. */
+  /** null while the battery events are stopped, and until the first one. */
   reading: Battery | null;
   /** When charging last started or stopped. */
   chargingChangedAt: number;
@@ -24,7 +24,8 @@ export const batterySlice = createSlice({
       }
       state.reading = payload.battery;
     },
+    clearBattery: () => initialState,
   },
 });
 
-export const { setBattery } = batterySlice.actions;
+export const { setBattery, clearBattery } = batterySlice.actions;

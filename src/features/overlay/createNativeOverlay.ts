@@ -31,6 +31,7 @@ export const createNativeOverlay = (
   } = modules;
   const deviceModules = [serviceStatus, device, overlayWindow, timerAlarm];
   const contentModules = [telecom, notifications, mediaSessions, battery];
+  let isStarted = false;
 
   const listeners: OverlayEventListener[] = [];
   const emitEvent = (event: OverlayEvent): void =>
@@ -113,11 +114,17 @@ export const createNativeOverlay = (
       await Promise.all(deviceModules.map(module => module.startEvents()));
     },
     start: async () => {
+      isStarted = true;
       await Promise.all(contentModules.map(module => module.startEvents()));
     },
     stop: async () => {
+      isStarted = false;
       await Promise.all(contentModules.map(module => module.stopEvents()));
-      removeAllContent();
+      // A later start can have delivered its snapshot while one module was still stopping.
+      if (!isStarted) {
+        removeAllContent();
+        emitEvent({ event: 'battery_removed' });
+      }
     },
     applySettings: ({ enabledPackageNames }) =>
       notifications.setEnabledPackages(enabledPackageNames),

@@ -1,5 +1,5 @@
 import { upsertActivity } from '../activities/activitiesSlice';
-import { setBattery } from '../battery/batterySlice';
+import { clearBattery, setBattery } from '../battery/batterySlice';
 import { receiveCall } from '../calls/callThunks';
 import { setDeviceState } from '../device/deviceSlice';
 import {
@@ -39,6 +39,8 @@ export const dispatchOverlayEvent = (
       return dispatch(setNotificationArt(event));
     case 'battery':
       return dispatch(setBattery({ battery: event, nowMs: Date.now() }));
+    case 'battery_removed':
+      return dispatch(clearBattery());
     case 'device_state':
       return dispatch(setDeviceState(event));
     case 'service_status':

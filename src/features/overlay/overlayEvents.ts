@@ -138,6 +138,7 @@ type OverlayEventPayloads = {
   media_removed: { sessionId: string };
   media_art: MediaArt;
   battery: Battery;
+  battery_removed: unknown;
   device_state: DeviceState;
   service_status: ServiceStatus;
   timer_alarm: { timerId: string };
