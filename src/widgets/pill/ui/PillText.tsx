@@ -30,6 +30,7 @@ export const PillText = ({
       numberOfLines={1}
       {...textProps}
       style={[
+        styles.text,
         {
           fontSize,
           fontFamily: isBold ? FONTS.bold : FONTS.medium,
@@ -43,5 +44,7 @@ export const PillText = ({
 };
 
 const styles = StyleSheet.create({
+  // Android pads Manrope almost only at the top, which moves a badge's digits off centre.
+  text: { includeFontPadding: false },
   numeric: { fontVariant: ['tabular-nums'] },
 });
