@@ -27,7 +27,7 @@ export const ShortcutsScreen = ({
         <ShortcutList shortcuts={shortcuts} />
       </Card>
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="label"
         color="textSecondary"
         isCentered

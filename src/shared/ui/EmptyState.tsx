@@ -22,7 +22,12 @@ export const EmptyState = ({
   children,
 }: EmptyStateProps): ReactElement => (
   <View style={styles.container}>
-    <View aria-live="polite" style={styles.summary}>
+    <View
+      aria-live="polite"
+      // A flattened view has no live region.
+      collapsable={false}
+      style={styles.summary}
+    >
       <IconBadge icon={icon} tone={tone} isLarge />
       <AppText variant="title" isCentered>
         {title}

@@ -10,7 +10,12 @@ export const FieldError = ({
   message,
   isCentered,
 }: FieldErrorProps): ReactElement => (
-  <View aria-live="polite" style={styles.line}>
+  <View
+    aria-live="polite"
+    // A flattened view has no live region.
+    collapsable={false}
+    style={styles.line}
+  >
     {message !== null && (
       <AppText
         role="alert"

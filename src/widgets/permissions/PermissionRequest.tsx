@@ -78,7 +78,12 @@ export const PermissionRequest = ({
         />
       )}
       {hasRemedy && (
-        <AppText aria-live="polite" variant="label" color="error" isCentered>
+        <AppText
+          accessibilityLiveRegion="polite"
+          variant="label"
+          color="error"
+          isCentered
+        >
           {t(`remedies.${requestState}`)}
         </AppText>
       )}

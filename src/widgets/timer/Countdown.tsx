@@ -53,7 +53,7 @@ export const Countdown = ({ timer }: CountdownProps): ReactElement => {
     >
       <TimeDisplay time={formatCountdown(remainingMs)} />
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         color={isFinished ? 'success' : 'textSecondary'}
         isCentered
       >

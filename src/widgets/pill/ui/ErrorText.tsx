@@ -11,7 +11,7 @@ export const ErrorText = ({ children }: ErrorTextProps): ReactElement => {
   return (
     <PillText
       role="alert"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       fontSize={12}
       numberOfLines={3}
       color={palette.negative}
