@@ -104,6 +104,8 @@ export const PillSlider = ({
       <View
         accessible
         role="slider"
+        // Android announces the value after an adjustment only with this prop.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-disabled={isDisabled}
         aria-valuemin={0}
