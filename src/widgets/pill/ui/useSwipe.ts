@@ -7,6 +7,8 @@ import { useAppDispatch } from '../../../features/redux/hooks';
 const ACTIVATION_DISTANCE_DP = 12;
 // A fling counts as far as it would travel in this time.
 const VELOCITY_PROJECTION_S = 0.1;
+// Limited in time, because a TalkBack click arrives without a new touch.
+const PRESS_SUPPRESSION_MS = 500;
 
 export type Translation = { xDp: number; yDp: number };
 
@@ -29,7 +31,7 @@ export const useSwipe = (
   handlers: SwipeHandlers,
 ): Swipe => {
   const dispatch = useAppDispatch();
-  const hasSwipedRef = useRef(false);
+  const swipeEndedAtRef = useRef(0);
   // A new gesture object would cost a native update on every render.
   const handlersRef = useRef(handlers);
   useEffect(() => {
@@ -46,14 +48,12 @@ export const useSwipe = (
       .runOnJS(true)
       .activeOffsetX(range)
       .onBegin(() => {
-        hasSwipedRef.current = false;
+        swipeEndedAtRef.current = 0;
       })
-      .onStart(() => {
-        hasSwipedRef.current = true;
-        dispatch(setDragging(true));
-      })
+      .onStart(() => dispatch(setDragging(true)))
       .onUpdate(event => handlersRef.current.onMove?.(event.translationX))
       .onEnd((event, isCompleted) => {
+        swipeEndedAtRef.current = Date.now();
         dispatch(setDragging(false));
         handlersRef.current.onRelease(
           isCompleted
@@ -70,7 +70,7 @@ export const useSwipe = (
       gesture:
         axis === 'both' ? pan.activeOffsetY(range) : pan.failOffsetY(range),
       handlePress: () => {
-        if (!hasSwipedRef.current) {
+        if (Date.now() - swipeEndedAtRef.current >= PRESS_SUPPRESSION_MS) {
           handlersRef.current.onPress();
         }
       },
