@@ -10,7 +10,7 @@ import {
 } from './installedApps';
 
 export type RawPlaybackState = NonNullable<RawMediaSession['playbackState']>;
-export type RawMetadata = NonNullable<RawMediaSession['metadata']>;
+type RawMetadata = NonNullable<RawMediaSession['metadata']>;
 
 const ALL_ACTION_FLAGS = Object.values<number>(PlaybackAction).reduce(
   (flags, flag) => flags + flag,

@@ -5,7 +5,7 @@ import { applyOverrides } from './deepPartial';
 export const CHAT_PACKAGE = 'com.chat';
 export const PLAYER_PACKAGE = 'com.player';
 export const DIALER_PACKAGE = 'com.google.android.dialer';
-export const SMS_PACKAGE = 'com.sms';
+const SMS_PACKAGE = 'com.sms';
 
 export const buildInstalledApp = (
   overrides: Partial<InstalledApp> & { packageName: string },

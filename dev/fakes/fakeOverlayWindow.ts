@@ -5,7 +5,7 @@ import type {
 import { createEventSource } from './eventSource';
 import type { FakeContext } from './fakeContext';
 
-export type WindowState = { layout: WindowLayout; isFocusable: boolean };
+type WindowState = { layout: WindowLayout; isFocusable: boolean };
 
 export type OverlayWindowControls = {
   getWindowState(): WindowState;

@@ -10,7 +10,7 @@ import type { FakeNotifications } from './fakeNotifications';
 import type { FakeServiceStatus } from './fakeServiceStatus';
 import { convertToOngoingCall } from './notificationUpdates';
 
-export type CallState = 'idle' | 'ringing' | 'offHook';
+type CallState = 'idle' | 'ringing' | 'offHook';
 
 export type TelecomControls = {
   getTelephonyState(): CallState;

@@ -5,8 +5,7 @@ import { flushEvents, type StartOptions } from '../../dev/testing';
 import { renderApp, type RenderedApp } from '../../dev/testing/renderApp';
 import type { RawServiceStatus } from '../../src/shared/native/NativeServiceStatus';
 
-export type HomeLinkName =
-  'Customise' | 'Apps' | 'Timer' | 'Shortcuts' | 'Settings';
+type HomeLinkName = 'Customise' | 'Apps' | 'Timer' | 'Shortcuts' | 'Settings';
 
 const getActivity = (): RenderedApp['activity'] =>
   within(screen.getByTestId('activity'));

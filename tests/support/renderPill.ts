@@ -14,7 +14,7 @@ import type { RawMediaSession } from '../../src/shared/native/NativeMediaSession
 import type { RawNotification } from '../../src/shared/native/NativeNotifications';
 
 export type NotificationFields = DeepPartial<RawNotification>;
-export type SessionFields = DeepPartial<RawMediaSession>;
+type SessionFields = DeepPartial<RawMediaSession>;
 
 /** Longer than the summary delay, a transition and the minimum interval between alerts. */
 export const SETTLE_MS = 1100;

@@ -13,7 +13,7 @@ type Entry = {
 };
 
 /** Emits each live activity at most once a second, always ending on its latest values. */
-export type ActivityTracker = {
+type ActivityTracker = {
   applyUpdate(raw: RawNotification): void;
   /** Hides the activity for as long as its notification exists. */
   dismissEntry(key: string): void;

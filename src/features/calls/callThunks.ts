@@ -1,6 +1,7 @@
 import type { Call, CallCommand } from '../overlay/overlayEvents';
 import { setOpenView } from '../pill/pillSlice';
 import { alertItem } from '../pill/pillThunks';
+import { selectOpenCardItem } from '../pill/sceneSelectors';
 import type { AppThunk } from '../redux/store';
 import { setLastEndCommandTime, upsertCall } from './callsSlice';
 
@@ -21,8 +22,7 @@ export const receiveCall =
 
 // An open call card would put Hang up where Answer or Decline was.
 const closeCallCard = (): AppThunk => (dispatch, getState) => {
-  const { pill, calls } = getState();
-  if (pill.openView?.kind === 'card' && pill.openView.itemId in calls) {
+  if (selectOpenCardItem(getState())?.type === 'call') {
     dispatch(setOpenView(null));
   }
 };

@@ -3,7 +3,7 @@ import type { OverlayEventListener } from '../overlay/overlayEvents';
 import { parseMediaSession } from './parseMediaSession';
 
 /** Turns each full session list into `media` and `media_removed` events. */
-export type SessionTracker = {
+type SessionTracker = {
   applySessions(rawSessions: RawMediaSession[]): void;
 };
 

@@ -1,7 +1,7 @@
 export const VISUALIZER_BAR_COUNT = 4;
 // Rounded up from 1000 / 30, so that a minute never has more than 1,800 frames.
 export const VISUALIZER_FRAME_INTERVAL_MS = 34;
-export const VISUALIZER_FRAME_COUNT = 90;
+const VISUALIZER_FRAME_COUNT = 90;
 
 const MIN_HEIGHT = 0.25;
 

@@ -12,7 +12,7 @@ const SUMMARY_DELAY_MS = 250;
 const MAX_CHILD_TO_SUMMARY_GAP_MS = 2000;
 
 /** Makes a group's summary and children show and alert once, in either order of arrival. */
-export type GroupTracker = {
+type GroupTracker = {
   applyChild(child: RawNotification, origin: NotificationOrigin): void;
   applySummary(summary: RawNotification, origin: NotificationOrigin): void;
 };

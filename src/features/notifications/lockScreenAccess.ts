@@ -1,7 +1,7 @@
 import type { LockScreenPolicy } from '../overlay/overlayEvents';
 import type { RootState } from '../redux/store';
 
-export type LockState = 'unlocked' | 'locked' | 'lockedWithoutNotifications';
+type LockState = 'unlocked' | 'locked' | 'lockedWithoutNotifications';
 
 export const selectLockState = ({ device }: RootState): LockState => {
   if (!device.isLocked) {

@@ -12,7 +12,7 @@ export type Permission = (typeof PERMISSIONS)[number];
 /** `disconnected` means granted, with a service that Android has not bound. */
 export type PermissionState = 'granted' | 'disconnected' | 'missing';
 
-export type ServiceFault = {
+type ServiceFault = {
   permission: ServicePermission;
   state: Exclude<PermissionState, 'granted'>;
 };

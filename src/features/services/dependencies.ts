@@ -20,7 +20,7 @@ export type DeviceInfo = {
   isBatteryCharging(): Promise<boolean>;
 };
 
-export type Localize = {
+type Localize = {
   /** The system's languages, in order of preference. */
   getLocales(): { languageCode: string }[];
   uses24HourClock(): boolean;

@@ -4,10 +4,7 @@ import { type PillSettings, POSITIONS, SETTING_RANGES } from './pillSettings';
 
 const CUTOUT_MARGIN_DP = 6;
 
-export type CameraFit = Pick<
-  PillSettings,
-  'position' | 'heightDp' | 'offsetDp'
->;
+type CameraFit = Pick<PillSettings, 'position' | 'heightDp' | 'offsetDp'>;
 
 /** The values that enclose the camera. Returns null for a display without a cutout. */
 export const fitToCamera = ({ cutout, widthDp }: Display): CameraFit | null => {

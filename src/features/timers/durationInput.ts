@@ -6,7 +6,7 @@ import { timerDurationSchema } from './timerItem';
 
 export const DURATION_UNITS = ['hours', 'minutes', 'seconds'] as const;
 
-export type DurationUnit = (typeof DURATION_UNITS)[number];
+type DurationUnit = (typeof DURATION_UNITS)[number];
 export type DurationInput = Record<DurationUnit, string>;
 export type DurationResult =
   | { durationMs: number; error: null }
