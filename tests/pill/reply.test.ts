@@ -84,7 +84,7 @@ test('two quick submissions send once', async () => {
   expect(getCallArguments(device, 'sendReply')).toHaveLength(1);
 });
 
-test('a failed send says so and keeps the draft', async () => {
+test('a failed send keeps the draft, with an error', async () => {
   const { device } = await openMessageCard();
   device.rejectMethod('sendReply');
 

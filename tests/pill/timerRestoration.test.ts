@@ -15,8 +15,7 @@ import {
   startStopwatch,
   startTimer,
 } from '../../src/features/timers/timerThunks';
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '../../src/shared/time/units';
 
 /** Leaves a 60 s timer and a stopwatch that have both run for 20 s. */
 const runForTwentySeconds = async () => {

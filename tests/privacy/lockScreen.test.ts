@@ -159,7 +159,7 @@ describe('with hideOnLock off', () => {
     expect(getRenderedText()).not.toContain(MARKER);
   });
 
-  test('locking while typing hides the draft and releases the keyboard', async () => {
+  const lockWhileTyping = async () => {
     const pill = await renderWithoutHideOnLock();
     await pill.postNotification({
       title: 'Ada',
@@ -169,8 +169,18 @@ describe('with hideOnLock off', () => {
     await expandPill();
     await typeReply(MARKER);
     await setLocked(pill, true);
+    return pill;
+  };
+
+  test('locking while typing hides the draft', async () => {
+    await lockWhileTyping();
 
     expect(getRenderedText()).not.toContain(MARKER);
+  });
+
+  test('locking while typing releases the keyboard', async () => {
+    const pill = await lockWhileTyping();
+
     expect(pill.device.getWindowState().isFocusable).toBe(false);
   });
 

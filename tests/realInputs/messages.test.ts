@@ -17,6 +17,7 @@ import {
   swipePill,
   typeReply,
 } from '../../dev/testing';
+import { HOUR_MS } from '../../src/shared/time/units';
 import {
   getImageUris,
   getPillLabel,
@@ -30,7 +31,6 @@ import {
 // Every case posts as com.chat, labelled "Chat", so that no rule can depend on a package name.
 
 const { GROUP_SUMMARY, ONLY_ALERT_ONCE } = NotificationFlag;
-const HOUR_MS = 3_600_000;
 const MARK_READ_ACTION = {
   title: 'Mark as read',
   semanticAction: SemanticAction.MARK_AS_READ,

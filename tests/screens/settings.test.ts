@@ -1,4 +1,4 @@
-import { advanceTime, getCallArguments } from '../../dev/testing';
+import { advanceTime } from '../../dev/testing';
 import { renderApp } from '../../dev/testing/renderApp';
 import { openScreen, pressControl, setSliderValue } from './screenInteractions';
 
@@ -141,19 +141,27 @@ describe('Clear all data', () => {
     expect(activity.getByText('Step 1 of 3')).toBeVisible();
   });
 
-  test('confirming cancels the alarm of a running timer and empties the pill', async () => {
-    const { device, overlay } = await openScreen('Timer');
+  const clearDataWithRunningTimer = async () => {
+    const renderedApp = await openScreen('Timer');
     await pressControl('radio', '5 min');
     await pressControl('button', 'Start');
     await pressControl('button', 'Back');
     await pressControl('button', 'Settings');
-    device.clearRecordedCalls();
-
     await pressControl('button', 'Clear all data');
     await pressControl('button', 'Clear everything');
     await advanceTime(1000);
+    return renderedApp;
+  };
 
-    expect(getCallArguments(device, 'cancelAlarm')).toHaveLength(1);
+  test('confirming cancels the alarm of a running timer', async () => {
+    const { device } = await clearDataWithRunningTimer();
+
+    expect(device.getScheduledAlarm()).toBeNull();
+  });
+
+  test('confirming removes the timer from the pill', async () => {
+    const { overlay } = await clearDataWithRunningTimer();
+
     expect(overlay.queryByTestId('pill')).toBeNull();
   });
 });

@@ -33,7 +33,7 @@ test('a successful retry removes the error', async () => {
   expect(activity.queryByText('Could not save')).toBeNull();
 });
 
-test('a failed retry says that nothing changed', async () => {
+test('a failed retry shows an error toast', async () => {
   const { activity } = await failToSaveToggle();
 
   await pressControl('button', 'Try again');

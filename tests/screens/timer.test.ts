@@ -38,7 +38,7 @@ describe('timer', () => {
     expect(activity.getByLabelText('Minutes')).toHaveDisplayValue('01');
   });
 
-  test('a finished timer says so and cannot be resumed', async () => {
+  test('a finished timer has no Resume button', async () => {
     const { activity } = await openScreen('Timer');
     typeText('Seconds', '2');
     await pressControl('button', 'Start');
