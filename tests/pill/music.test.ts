@@ -109,13 +109,15 @@ test('a session that paused long ago does not show when the playing one ends', a
   expect(screen.queryByTestId('pill')).toBeNull();
 });
 
-test('playing music stays in the pill after clearAllData', async () => {
+test('clearAllData removes the music until the next update', async () => {
   const { emitEvent, dispatch } = await renderOverlay();
   await emitEvent(MEDIA_EVENT);
 
   await dispatch(clearAllData());
 
-  expect(getPillLabel()).toContain('Song A');
+  expect(screen.queryByTestId('pill')).toBeNull();
+  await emitEvent({ ...MEDIA_EVENT, title: 'Song B' });
+  expect(getPillLabel()).toContain('Song B');
 });
 
 test('ignoreMedia hides the session of that app', async () => {

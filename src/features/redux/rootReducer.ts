@@ -55,11 +55,8 @@ export const rootReducer = (
   }
   if (state && resetUserData.match(action)) {
     // These mirror the device, which would not report them again.
-    const { battery, calls, device, media, status, storage } = state;
-    return combinedReducer(
-      { battery, calls, device, media, status, storage },
-      action,
-    );
+    const { battery, calls, device, status, storage } = state;
+    return combinedReducer({ battery, calls, device, status, storage }, action);
   }
   return combinedReducer(state, action);
 };
