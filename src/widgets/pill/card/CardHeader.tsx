@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getItemRules, type HubItem } from '../../../features/pill/itemTypes';
 import { openItemSource } from '../../../features/pill/pillThunks';
@@ -12,6 +12,7 @@ import type { ItemSummary } from '../items/itemView';
 import { SummaryText } from '../ui/SummaryText';
 
 export const HEADER_ICON_SIZE_DP = 52;
+const MIN_TEXT_WIDTH_DP = 84;
 
 type CardHeaderProps = {
   item: HubItem;
@@ -33,6 +34,12 @@ export const CardHeader = ({
 }: CardHeaderProps): ReactElement => {
   const { t } = useTranslation('pill');
   const dispatch = useAppDispatch();
+  // With a large font, the controls wrap below the text.
+  const { fontScale } = useWindowDimensions();
+  const contentStyle = [
+    styles.content,
+    { minWidth: HEADER_ICON_SIZE_DP + MIN_TEXT_WIDTH_DP * fontScale },
+  ];
   const content = (
     <>
       {icon}
@@ -49,22 +56,29 @@ export const CardHeader = ({
           aria-label={joinNonEmpty([summary.title, summary.body], ', ')}
           accessibilityHint={t('openAppHint')}
           onPress={() => dispatch(openItemSource(item))}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}
-      {children}
+      {children && <View style={styles.controls}>{children}</View>}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 10,
+  },
+  controls: { flexDirection: 'row', gap: 10 },
   content: {
     flex: 1,
     minHeight: CONTROL_SIZE_DP,

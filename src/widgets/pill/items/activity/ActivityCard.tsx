@@ -44,5 +44,5 @@ export const ActivityCard = ({
 };
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '40%' },
+  value: { maxWidth: 110 },
 });
