@@ -12,8 +12,8 @@ import {
 } from './sceneSelectors';
 
 const MESSAGE_COMPACT_DELAY_MS = 10 * SECOND_MS;
-// An abandoned reply field would keep the keyboard and the frame lease, and a drag reports no
-// end when its view unmounts.
+// An abandoned reply field would keep the keyboard and the frame lease, and Android reports no
+// end for a cancelled scroll.
 const INTERACTION_TIMEOUT_MS = 2 * MINUTE_MS;
 
 // A change of any field restarts the timeout.

@@ -6,8 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { setDragging } from '../../../features/pill/pillSlice';
-import { useAppDispatch } from '../../../features/redux/hooks';
+import { useDragReporter } from '../ui/useDragReporter';
 
 type CardScrollViewProps = {
   contentStyle: StyleProp<ViewStyle>;
@@ -19,12 +18,12 @@ export const CardScrollView = ({
   contentStyle,
   children,
 }: CardScrollViewProps): ReactElement => {
-  const dispatch = useAppDispatch();
+  const reportDragging = useDragReporter();
   return (
     <ScrollView
       keyboardShouldPersistTaps="always"
-      onScrollBeginDrag={() => dispatch(setDragging(true))}
-      onScrollEndDrag={() => dispatch(setDragging(false))}
+      onScrollBeginDrag={() => reportDragging(true)}
+      onScrollEndDrag={() => reportDragging(false)}
       style={styles.scrollView}
       contentContainerStyle={contentStyle}
     >

@@ -2,13 +2,12 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { setDragging } from '../../../features/pill/pillSlice';
-import { useAppDispatch } from '../../../features/redux/hooks';
 import { useServices } from '../../../features/services/useServices';
 import { clampNumber } from '../../../shared/math/clampNumber';
 import { CONTROL_SIZE_DP } from '../../../shared/theme/tokens';
 import { usePillTheme } from '../theme/usePillTheme';
 import { ProgressBar } from './ProgressBar';
+import { useDragReporter } from './useDragReporter';
 
 // How long the chosen value stays on screen while the player reports it back.
 const READ_BACK_TIMEOUT_MS = 600;
@@ -38,7 +37,7 @@ export const PillSlider = ({
   onChange,
   onRelease,
 }: PillSliderProps): ReactElement => {
-  const dispatch = useAppDispatch();
+  const reportDragging = useDragReporter();
   const { scheduler } = useServices();
   const { palette } = usePillTheme();
   const widthRef = useRef(1);
@@ -88,11 +87,11 @@ export const PillSlider = ({
     .enabled(!isDisabled)
     .runOnJS(true)
     .activeOffsetX([-4, 4])
-    .onStart(() => dispatch(setDragging(true)))
+    .onStart(() => reportDragging(true))
     .onUpdate(({ x }) => applyTouch(x, false))
     .onEnd(({ x }) => {
       applyTouch(x, true);
-      dispatch(setDragging(false));
+      reportDragging(false);
     });
   const tap = Gesture.Tap()
     .enabled(!isDisabled)

@@ -1,8 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
-import { setDragging } from '../../../features/pill/pillSlice';
-import { useAppDispatch } from '../../../features/redux/hooks';
+import { useDragReporter } from './useDragReporter';
 
 const ACTIVATION_DISTANCE_DP = 12;
 // A fling counts as far as it would travel in this time.
@@ -30,7 +29,7 @@ export const useSwipe = (
   axis: 'horizontal' | 'both',
   handlers: SwipeHandlers,
 ): Swipe => {
-  const dispatch = useAppDispatch();
+  const reportDragging = useDragReporter();
   const swipeEndedAtRef = useRef(0);
   // A new gesture object would cost a native update on every render.
   const handlersRef = useRef(handlers);
@@ -50,11 +49,11 @@ export const useSwipe = (
       .onBegin(() => {
         swipeEndedAtRef.current = 0;
       })
-      .onStart(() => dispatch(setDragging(true)))
+      .onStart(() => reportDragging(true))
       .onUpdate(event => handlersRef.current.onMove?.(event.translationX))
       .onEnd((event, isCompleted) => {
         swipeEndedAtRef.current = Date.now();
-        dispatch(setDragging(false));
+        reportDragging(false);
         handlersRef.current.onRelease(
           isCompleted
             ? {
@@ -75,5 +74,5 @@ export const useSwipe = (
         }
       },
     };
-  }, [dispatch, testId, axis]);
+  }, [reportDragging, testId, axis]);
 };
