@@ -2,9 +2,9 @@ import TriangleAlertIcon from 'lucide-static/icons/triangle-alert.svg';
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 
-import { useColors } from '../../shared/theme/useColors';
+import { useColors, useIsDarkScheme } from '../../shared/theme/useColors';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
 
@@ -13,9 +13,11 @@ export const ErrorScreen = ({
 }: FallbackProps): ReactElement => {
   const { t } = useTranslation('common');
   const colors = useColors();
+  const isDark = useIsDarkScheme();
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <EmptyState
         icon={TriangleAlertIcon}
         tone="error"
