@@ -28,6 +28,7 @@ test('the default page replays the sample message and music', async ({
   overlay,
 }) => {
   await page.goto('/');
+  await page.waitForFunction(() => 'fakeDevice' in window);
 
   await expect(overlay.getByTestId('pill')).toContainText('Running late');
   await expect(overlay.getByRole('button', { name: 'Song A' })).toBeVisible();
