@@ -13,6 +13,7 @@ import {
   getPillButton,
   pressButton,
   renderOverlay,
+  swipePill,
 } from '../../dev/testing';
 
 const buildCallEvent = (notification: object) =>
@@ -199,4 +200,27 @@ test('Decline can be repeated at once after it failed', async () => {
   await pressButton('Decline');
 
   expect(device.getTelephonyState()).toBe('idle');
+});
+
+test('a collapsed ringing call stays ahead of a newer ongoing call', async () => {
+  const { emitEvent } = await renderOverlay();
+  await emitEvent(CHAT_CALL);
+  await pressButton('Collapse');
+  await advanceTime(1000);
+
+  await emitEvent({ ...CALL_EVENT, state: 'ongoing' });
+
+  expect(getPillButton()).toHaveAccessibleName('Omar, Incoming call');
+});
+
+test('a new caller on the key of a swiped call is shown', async () => {
+  const { emitEvent } = await renderOverlay();
+  await emitEvent(CALL_EVENT);
+  await pressButton('Collapse');
+  await swipePill('sideways');
+  await advanceTime(1000);
+
+  await emitEvent({ ...CALL_EVENT, name: 'Omar', number: '+15550101' });
+
+  expect(screen.getByText('Omar')).toBeOnTheScreen();
 });

@@ -16,10 +16,13 @@ export const callsSlice = createSlice({
   reducers: {
     upsertCall: (calls, { payload: call }: PayloadAction<Call>) => {
       const previous = calls[call.key];
+      // A dialer reuses its key for the next caller.
+      const isSamePhase =
+        previous?.state === call.state &&
+        (call.state === 'ongoing' || previous.name === call.name);
       calls[call.key] = {
         ...call,
-        postedAt:
-          previous?.state === call.state ? previous.postedAt : call.postedAt,
+        postedAt: isSamePhase ? previous.postedAt : call.postedAt,
         lastEndCommandAt: previous?.lastEndCommandAt ?? null,
       };
     },

@@ -55,13 +55,19 @@ export const selectHubItems = createAppSelector(
   (items): HubItem[] => items.filter(isHubItem).sort(compareNewestFirst),
 );
 
-/** The items that can be primary: highest priority first, then newest first. */
+/** The items that can be primary: by priority, then a ringing call, then the newest. */
 export const selectRankedItems = createAppSelector(
   [selectItems],
   (items): PillItem[] =>
     items
       .filter(item => !item.isHubOnly)
-      .sort((a, b) => b.priority - a.priority || compareNewestFirst(a, b)),
+      .sort(
+        (a, b) =>
+          b.priority - a.priority ||
+          Number(b.interruptsOpenView ?? false) -
+            Number(a.interruptsOpenView ?? false) ||
+          compareNewestFirst(a, b),
+      ),
 );
 
 export const selectItemById = (
