@@ -5,13 +5,6 @@ const LAYERS = ['app', 'screens', 'widgets', 'features', 'shared'];
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'tests/**'];
 
-// Everything that runs in the overlay, or with no Activity.
-const BACKGROUND_FILES = [
-  'src/app/{createApp.ts,OverlayRoot.tsx}',
-  'src/features/**',
-  'src/widgets/pill/**',
-];
-
 const TIMER_MESSAGE =
   'JavaScript timers stop while the ReactHost is paused. Use services.scheduler.';
 const TIMER_NAMES = [
@@ -74,7 +67,8 @@ module.exports = [
     rules: { 'no-console': 'error' },
   },
   {
-    files: BACKGROUND_FILES,
+    // All of src, because the overlay also runs code from shared and app.
+    files: ['src/**'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': [
