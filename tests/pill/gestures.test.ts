@@ -14,12 +14,7 @@ import {
   renderOverlay,
   swipePill,
 } from '../../dev/testing';
-
-const renderMessage = async () => {
-  const app = await renderOverlay();
-  await app.emitEvent(MESSAGE_EVENT);
-  return app;
-};
+import { renderMessage } from '../support/renderMessage';
 
 const performPillAction = (name: string) =>
   performAccessibilityAction(getPillButton(), name);

@@ -17,12 +17,7 @@ import {
   startApp,
 } from '../../dev/testing';
 import { updateApps } from '../../src/features/apps/allowedAppsSlice';
-
-const renderMessage = async (options = {}) => {
-  const app = await renderOverlay(options);
-  await app.emitEvent(MESSAGE_EVENT);
-  return app;
-};
+import { renderMessage } from '../support/renderMessage';
 
 test('a message shows its initial, sender, snippet and badge', async () => {
   await renderMessage();

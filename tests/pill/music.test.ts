@@ -109,14 +109,22 @@ test('a session that paused long ago does not show when the playing one ends', a
   expect(screen.queryByTestId('pill')).toBeNull();
 });
 
-test('clearAllData removes the music until the next update', async () => {
+test('clearAllData removes the music', async () => {
   const { emitEvent, dispatch } = await renderOverlay();
   await emitEvent(MEDIA_EVENT);
 
   await dispatch(clearAllData());
 
   expect(screen.queryByTestId('pill')).toBeNull();
+});
+
+test('music returns with the first update after clearAllData', async () => {
+  const { emitEvent, dispatch } = await renderOverlay();
+  await emitEvent(MEDIA_EVENT);
+  await dispatch(clearAllData());
+
   await emitEvent({ ...MEDIA_EVENT, title: 'Song B' });
+
   expect(getPillLabel()).toContain('Song B');
 });
 

@@ -16,10 +16,10 @@ import {
   typeReply,
 } from '../../dev/testing';
 import { collapsePill } from '../../src/features/pill/pillThunks';
+import { renderMessage } from '../support/renderMessage';
 
 const openMessageCard = async () => {
-  const app = await renderOverlay();
-  await app.emitEvent(MESSAGE_EVENT);
+  const app = await renderMessage();
   await expandPill();
   return app;
 };
